@@ -1,0 +1,46 @@
+import { idSchema, type Page } from '@porchplate/contract';
+import { z } from 'zod';
+import { createValidationError } from './apiError';
+
+const SEPARATOR = '|';
+
+/** The sort key of a list that is ordered by a time and then by id. */
+export const timeCursorSchema = z.tuple([z.iso.datetime().transform(text => new Date(text)), idSchema]);
+export type TimeCursor = z.infer<typeof timeCursorSchema>;
+
+/** The sort key of a list that is ordered by a bigint sequence number. */
+export const sequenceCursorSchema = z.tuple([z.string().regex(/^\d{1,18}$/)]);
+
+type SortKey = (string | number | Date)[];
+
+function encodeCursor(sortKey: SortKey): string {
+  const parts = sortKey.map(part => (part instanceof Date ? part.toISOString() : part));
+  return Buffer.from(parts.join(SEPARATOR)).toString('base64url');
+}
+
+/** The schema receives the parts of the sort key as strings. */
+export function decodeCursor<Key>(cursor: string | undefined, schema: z.ZodType<Key>): Key | undefined {
+  if (cursor === undefined) {
+    return undefined;
+  }
+  const result = schema.safeParse(Buffer.from(cursor, 'base64url').toString().split(SEPARATOR));
+  if (!result.success) {
+    throw createValidationError('cursor', 'must be a nextCursor value of this list');
+  }
+  return result.data;
+}
+
+/** rows holds up to limit + 1 entries. The extra one shows that another page exists. */
+export function createPage<Row, Item>(
+  rows: Row[],
+  limit: number,
+  getSortKey: (row: Row) => SortKey,
+  toItem: (row: Row) => Item,
+): Page<Item> {
+  const pageRows = rows.slice(0, limit);
+  const lastRow = pageRows.at(-1);
+  return {
+    items: pageRows.map(toItem),
+    nextCursor: lastRow && rows.length > limit ? encodeCursor(getSortKey(lastRow)) : null,
+  };
+}

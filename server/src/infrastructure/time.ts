@@ -1,0 +1,10 @@
+import moment from 'moment-timezone';
+
+export function addMinutes(time: Date, minutes: number): Date {
+  return new Date(time.getTime() + minutes * 60_000);
+}
+
+/** ISO 8601 with the UTC offset that timeZone has at that time. */
+export function formatZonedTime(time: Date, timeZone: string): string {
+  return moment.tz(time, timeZone).toISOString(true);
+}

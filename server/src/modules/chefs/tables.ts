@@ -1,0 +1,3 @@
+export interface ChefTables {
+  follows: { followerId: string; chefId: string; lastNotifiedAt: Date | null; createdAt: Date };
+}

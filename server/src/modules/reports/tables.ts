@@ -1,0 +1,17 @@
+import type { ReportCategory, ReportTargetType } from '@porchplate/contract';
+import type { Generated } from 'kysely';
+
+export interface ReportTables {
+  reports: {
+    id: Generated<string>;
+    reporterId: string;
+    reportedUserId: string;
+    targetType: ReportTargetType;
+    targetId: string;
+    orderId: string | null;
+    category: ReportCategory;
+    details: string;
+    createdAt: Date;
+    resolvedAt: Date | null;
+  };
+}

@@ -1,0 +1,14 @@
+import type { Coordinates, Language, Route, TravelMode } from '@porchplate/contract';
+
+export interface RouteRequest {
+  from: Coordinates;
+  to: Coordinates;
+  mode: TravelMode;
+  language: Language;
+  departureTime: Date;
+}
+
+export interface Router {
+  /** Rejects with an ApiError whose code is route_not_found or routing_unavailable. */
+  calculateRoute(request: RouteRequest): Promise<Route>;
+}

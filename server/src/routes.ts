@@ -1,0 +1,46 @@
+import type { FastifyInstance } from 'fastify';
+import { accountDeletionRoutes } from './modules/accountDeletion/routes';
+import { authRoutes } from './modules/auth/routes';
+import { blockRoutes } from './modules/blocks/routes';
+import { chefRoutes } from './modules/chefs/routes';
+import { dashboardRoutes } from './modules/dashboard/routes';
+import { discoverRoutes } from './modules/discover/routes';
+import { eventRoutes } from './modules/events/routes';
+import { geocodingRoutes } from './modules/geocoding/routes';
+import { healthRoutes } from './modules/health/routes';
+import { listingRoutes } from './modules/listings/routes';
+import { messageRoutes } from './modules/messages/routes';
+import { moderationRoutes } from './modules/moderation/routes';
+import { notificationRoutes } from './modules/notifications/routes';
+import { orderRoutes } from './modules/orders/routes';
+import { photoRoutes } from './modules/photos/routes';
+import { pickupPointRoutes } from './modules/pickupPoints/routes';
+import { ratingRoutes } from './modules/ratings/routes';
+import { reportRoutes } from './modules/reports/routes';
+import { routingRoutes } from './modules/routing/routes';
+import { shareRoutes } from './modules/shares/routes';
+import { userRoutes } from './modules/users/routes';
+
+export async function registerRoutes(app: FastifyInstance): Promise<void> {
+  await app.register(accountDeletionRoutes);
+  await app.register(authRoutes);
+  await app.register(blockRoutes);
+  await app.register(chefRoutes);
+  await app.register(dashboardRoutes);
+  await app.register(discoverRoutes);
+  await app.register(eventRoutes);
+  await app.register(geocodingRoutes);
+  await app.register(healthRoutes);
+  await app.register(listingRoutes);
+  await app.register(messageRoutes);
+  await app.register(moderationRoutes);
+  await app.register(notificationRoutes);
+  await app.register(orderRoutes);
+  await app.register(photoRoutes);
+  await app.register(pickupPointRoutes);
+  await app.register(ratingRoutes);
+  await app.register(reportRoutes);
+  await app.register(routingRoutes);
+  await app.register(shareRoutes);
+  await app.register(userRoutes);
+}

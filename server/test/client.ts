@@ -1,0 +1,31 @@
+import axios from 'axios';
+import { serverUrl } from './testServer';
+
+/** An HTTP client that resolves for every status. */
+export function createClient(token?: string, baseURL = serverUrl) {
+  const client = axios.create({
+    baseURL,
+    proxy: false,
+    validateStatus: () => true,
+    headers: token ? { authorization: `Bearer ${token}` } : {},
+  });
+  // axios labels a POST without data as a form, which the server refuses.
+  client.interceptors.request.use(config => {
+    if (config.data === undefined) {
+      config.headers.setContentType(false);
+    }
+    return config;
+  });
+  return client;
+}
+
+export const anonymous = createClient();
+
+/** Returns the body of an arranging request, and fails the test at once if the server refused it. */
+export async function getBody(request) {
+  const { status, data, config } = await request;
+  if (status >= 400) {
+    throw new Error(`${config.method} ${config.url} answered ${status}: ${JSON.stringify(data)}`);
+  }
+  return data;
+}
