@@ -22,6 +22,7 @@ export const listingSummarySchema = z.object({
   pickupLabel: z.string(),
   timeZone: z.string(),
 });
+export type ListingSummary = z.infer<typeof listingSummarySchema>;
 
 export const listingSchema = listingSummarySchema.extend({
   photoId: idSchema.nullable(),
@@ -61,5 +62,8 @@ export const createListingRequestSchema = z.object({
 });
 export type CreateListingRequest = z.infer<typeof createListingRequestSchema>;
 
-export const updateListingRequestSchema = createListingRequestSchema.partial();
+/** windows may also hold past windows, which do not count towards the limit. The server counts the upcoming ones. */
+export const updateListingRequestSchema = createListingRequestSchema
+  .extend({ windows: z.array(pickupWindowInputSchema) })
+  .partial();
 export type UpdateListingRequest = z.infer<typeof updateListingRequestSchema>;

@@ -1,0 +1,113 @@
+import type { PaymentMethod } from '@porchplate/contract';
+import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import type { Database } from '../../infrastructure/database';
+import type { TimeCursor } from '../../infrastructure/pagination';
+import type { Tables } from '../../infrastructure/tables';
+import { selectIsChefAvailable } from '../chefs/availability';
+import type { PickupPointRow } from '../pickupPoints/tables';
+import type { PickupPointSecrets } from '../pickupPoints/visibility';
+import { selectUserSummary, type UserSummaryRow } from '../users/summary';
+import type { ListingRow } from './tables';
+
+export interface ListingDetailRow
+  extends ListingRow, PickupPointSecrets, Pick<PickupPointRow, 'label' | 'timeZone' | 'verification'> {
+  chef: UserSummaryRow;
+  paymentMethods: PaymentMethod[];
+  isChefFollowed: boolean;
+}
+
+/** A condition on listings joined with pickupPoints. */
+const isListed = sql<boolean>`(listings.published and pickup_points.revoked_at is null)`;
+
+function selectListingDetails(
+  database: Database,
+  viewerId: string,
+): SelectQueryBuilder<Tables, 'listings' | 'pickupPoints' | 'users', ListingDetailRow> {
+  return database
+    .selectFrom('listings')
+    .innerJoin('pickupPoints', 'pickupPoints.id', 'listings.pickupPointId')
+    .innerJoin('users', 'users.id', 'listings.chefId')
+    .selectAll('listings')
+    .select(['label', 'instructions', 'lat', 'lng', 'precisionMode', 'timeZone', 'verification', 'revokedAt'])
+    .select([
+      'users.paymentMethods',
+      selectUserSummary('listings.chefId').as('chef'),
+      sql<boolean>`exists (select from follows where follower_id = ${viewerId} and follows.chef_id = listings.chef_id)`.as(
+        'isChefFollowed',
+      ),
+    ]);
+}
+
+export function findVisibleListing(
+  database: Database,
+  viewerId: string,
+  id: string,
+): Promise<ListingDetailRow | undefined> {
+  return selectListingDetails(database, viewerId)
+    .where('listings.id', '=', id)
+    .where(eb =>
+      eb.or([
+        eb('listings.chefId', '=', viewerId),
+        eb.and([isListed, selectIsChefAvailable(viewerId, 'listings.chefId')]),
+      ]),
+    )
+    .executeTakeFirst();
+}
+
+/** Newest first. */
+export function listChefListings(
+  database: Database,
+  chefId: string,
+  cursor: TimeCursor | undefined,
+  rowCount: number,
+): Promise<ListingDetailRow[]> {
+  const query = selectListingDetails(database, chefId)
+    .where('listings.chefId', '=', chefId)
+    .orderBy('listings.createdAt', 'desc')
+    .orderBy('listings.id', 'desc')
+    .limit(rowCount);
+  return (
+    cursor ? query.where(eb => eb(eb.refTuple('listings.createdAt', 'listings.id'), '<', eb.tuple(...cursor))) : query
+  ).execute();
+}
+
+/** Listed dishes with a window that has not ended, newest first. */
+export function listCurrentListings(
+  database: Database,
+  { viewerId, chefId, now, rowCount }: { viewerId: string; chefId: string; now: Date; rowCount: number },
+): Promise<ListingDetailRow[]> {
+  return selectListingDetails(database, viewerId)
+    .where('listings.chefId', '=', chefId)
+    .where(isListed)
+    .where(sql<boolean>`exists (select from pickup_windows where listing_id = listings.id and ends_at > ${now})`)
+    .orderBy('listings.createdAt', 'desc')
+    .orderBy('listings.id', 'desc')
+    .limit(rowCount)
+    .execute();
+}
+
+export function lockChefListing(transaction: Database, chefId: string, id: string): Promise<ListingRow | undefined> {
+  return transaction
+    .selectFrom('listings')
+    .selectAll()
+    .where('id', '=', id)
+    .where('chefId', '=', chefId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export function insertListing(transaction: Database, values: Insertable<Tables['listings']>): Promise<ListingRow> {
+  return transaction.insertInto('listings').values(values).returningAll().executeTakeFirstOrThrow();
+}
+
+export async function updateListingRow(
+  transaction: Database,
+  id: string,
+  changes: Updateable<Tables['listings']>,
+): Promise<void> {
+  await transaction.updateTable('listings').set(changes).where('id', '=', id).execute();
+}
+
+export async function deleteListingRow(transaction: Database, id: string): Promise<void> {
+  await transaction.deleteFrom('listings').where('id', '=', id).execute();
+}

@@ -1,0 +1,92 @@
+import { OPEN_STATUSES } from '@porchplate/contract';
+import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import type { Database } from '../../infrastructure/database';
+import type { TimeCursor } from '../../infrastructure/pagination';
+import type { Tables } from '../../infrastructure/tables';
+import type { PickupPointRow } from './tables';
+
+export interface PickupPointUsageRow extends PickupPointRow {
+  listingCount: number;
+  openOrderCount: number;
+}
+
+const listingCount = sql<number>`(select count(*)::int from listings where pickup_point_id = pickup_points.id)`;
+
+const openOrderCount = sql<number>`(
+  select count(*)::int from orders
+  where orders.chef_id = pickup_points.chef_id and orders.pickup_point_id = pickup_points.id
+    and orders.status in (${sql.join(OPEN_STATUSES.map(status => sql.lit(status)))})
+)`;
+
+function selectPickupPoints(database: Database): SelectQueryBuilder<Tables, 'pickupPoints', PickupPointUsageRow> {
+  return database
+    .selectFrom('pickupPoints')
+    .selectAll()
+    .select([listingCount.as('listingCount'), openOrderCount.as('openOrderCount')]);
+}
+
+export function findPickupPoint(database: Database, id: string): Promise<PickupPointUsageRow | undefined> {
+  return selectPickupPoints(database).where('id', '=', id).executeTakeFirst();
+}
+
+/** Oldest first. A revoked point is included only while a listing still uses it. */
+export function listChefPickupPoints(
+  database: Database,
+  chefId: string,
+  cursor: TimeCursor | undefined,
+  rowCount: number,
+): Promise<PickupPointUsageRow[]> {
+  const query = selectPickupPoints(database)
+    .where('chefId', '=', chefId)
+    .where(eb => eb.or([eb('revokedAt', 'is', null), eb(listingCount, '>', 0)]))
+    .orderBy('createdAt')
+    .orderBy('id')
+    .limit(rowCount);
+  return (cursor ? query.where(eb => eb(eb.refTuple('createdAt', 'id'), '>', eb.tuple(...cursor))) : query).execute();
+}
+
+/** Locks those of the ids that belong to the chef, in id order. */
+export function lockChefPickupPoints(transaction: Database, chefId: string, ids: string[]): Promise<PickupPointRow[]> {
+  return transaction
+    .selectFrom('pickupPoints')
+    .selectAll()
+    .where('id', 'in', ids)
+    .where('chefId', '=', chefId)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export function insertPickupPoint(
+  database: Database,
+  values: Insertable<Tables['pickupPoints']>,
+): Promise<PickupPointRow> {
+  return database.insertInto('pickupPoints').values(values).returningAll().executeTakeFirstOrThrow();
+}
+
+export function updatePickupPointRow(
+  transaction: Database,
+  id: string,
+  changes: Updateable<Tables['pickupPoints']>,
+): Promise<PickupPointRow> {
+  return transaction
+    .updateTable('pickupPoints')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function reassignListings(transaction: Database, sourceId: string, destinationId: string): Promise<void> {
+  const lockedListingIds = transaction
+    .selectFrom('listings')
+    .select('id')
+    .where('pickupPointId', '=', sourceId)
+    .orderBy('id')
+    .forNoKeyUpdate();
+  await transaction
+    .updateTable('listings')
+    .set({ pickupPointId: destinationId })
+    .where('id', 'in', lockedListingIds)
+    .execute();
+}
