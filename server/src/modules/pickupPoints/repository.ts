@@ -1,4 +1,4 @@
-import { OPEN_STATUSES } from '@porchplate/contract';
+import { OPEN_ORDER_STATUSES } from '@porchplate/contract';
 import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import type { Database } from '../../infrastructure/database';
 import type { TimeCursor } from '../../infrastructure/pagination';
@@ -15,7 +15,7 @@ const listingCount = sql<number>`(select count(*)::int from listings where picku
 const openOrderCount = sql<number>`(
   select count(*)::int from orders
   where orders.chef_id = pickup_points.chef_id and orders.pickup_point_id = pickup_points.id
-    and orders.status in (${sql.join(OPEN_STATUSES.map(status => sql.lit(status)))})
+    and orders.status in (${sql.join(OPEN_ORDER_STATUSES.map(status => sql.lit(status)))})
 )`;
 
 function selectPickupPoints(database: Database): SelectQueryBuilder<Tables, 'pickupPoints', PickupPointUsageRow> {
