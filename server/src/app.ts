@@ -1,19 +1,33 @@
+import { randomUUID } from 'node:crypto';
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import { LIMITS } from '@porchplate/contract';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, type FastifyRequest } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { AppContext } from './context';
 import { addAuthentication } from './http/authentication';
 import { sendError } from './http/errorHandler';
+import { RequestLogController } from './http/requestLog';
+import { addWebSocketSupport } from './http/webSocket';
 import { ApiError } from './infrastructure/apiError';
 import { registerRoutes } from './routes';
+
+// The time to receive a request, which allows for a photo on a slow mobile connection.
+const REQUEST_TIMEOUT_MS = 120_000;
+
+// HTTP clients label an empty body as JSON or as a form, and Fastify refuses both.
+function dropEmptyBodyType({ headers }: FastifyRequest): void {
+  if (headers['transfer-encoding'] === undefined && (headers['content-length'] ?? '0') === '0') {
+    delete headers['content-type'];
+  }
+}
 
 export async function createApp(context: AppContext): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: context.logger as FastifyBaseLogger,
-    // Fastify's own request log holds the URL, and so positions, addresses and share tokens.
-    disableRequestLogging: true,
+    logController: new RequestLogController(),
+    genReqId: () => randomUUID(),
+    requestTimeout: REQUEST_TIMEOUT_MS,
     bodyLimit: LIMITS.maxJsonBodyBytes,
     trustProxy: context.config.trustedProxies,
     frameworkErrors: sendError,
@@ -26,7 +40,14 @@ export async function createApp(context: AppContext): Promise<FastifyInstance> {
     throw new ApiError('not_found', `no route matches this ${request.method} request`);
   });
 
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    dropEmptyBodyType(request);
+    done();
+  });
+
   await app.register(helmet);
+  await addWebSocketSupport(app);
   await app.register(swagger, {
     openapi: { info: { title: 'Porchplate', version: '1' } },
     transform: jsonSchemaTransform,

@@ -9,6 +9,19 @@ const STATEMENT_TIMEOUT_MS = 10_000;
 /** The connection pool, or a transaction on it. */
 export type Database = Kysely<Tables>;
 
+// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, statement timeout), a serialization failure, a
+// deadlock, and the socket errors of Node.js.
+const TRANSIENT_ERROR_CODE =
+  /^(08...|53...|57...|40001|40P01|ECONN\w+|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;
+// pg raises these without a code.
+const TRANSIENT_ERROR_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client .+ is not queryable)/;
+
+/** Whether the same request can succeed later. */
+export function isTransientDatabaseError(error: NodeJS.ErrnoException): boolean {
+  return TRANSIENT_ERROR_CODE.test(error.code ?? '') || TRANSIENT_ERROR_MESSAGE.test(error.message);
+}
+
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,

@@ -1,4 +1,5 @@
 import type { Language } from '@porchplate/contract';
+import { sql } from 'kysely';
 import type { Caller } from '../../context';
 import type { Database } from '../../infrastructure/database';
 
@@ -85,4 +86,21 @@ export function findSessionCaller(database: Database, tokenHash: Buffer, now: Da
     .where('sessions.expiresAt', '>', now)
     .where('accounts.suspendedAt', 'is', null)
     .executeTakeFirst();
+}
+
+/** The sessionIds that are deleted or expired. */
+export async function listEndedSessionIds(database: Database, sessionIds: string[], now: Date): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select candidate.id from unnest(${sessionIds}::uuid[]) as candidate (id)
+    where not exists (select from sessions where sessions.id = candidate.id and expires_at > ${now})
+  `.execute(database);
+  return rows.map(row => row.id);
+}
+
+export function deleteExpiredSessions(database: Database, now: Date): Promise<{ id: string; accountId: string }[]> {
+  return database.deleteFrom('sessions').where('expiresAt', '<=', now).returning(['id', 'accountId']).execute();
+}
+
+export async function deleteExpiredSignInCodes(database: Database, now: Date): Promise<void> {
+  await database.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
 }

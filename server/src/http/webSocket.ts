@@ -1,0 +1,19 @@
+import websocket from '@fastify/websocket';
+import { LIMITS } from '@porchplate/contract';
+import type { FastifyInstance } from 'fastify';
+import { ApiError } from '../infrastructure/apiError';
+
+export const EVENTS_PATH = '/events';
+
+export async function addWebSocketSupport(app: FastifyInstance): Promise<void> {
+  await app.register(websocket, {
+    options: { maxPayload: LIMITS.maxSocketFrameBytes },
+    // ws has already started to close the socket, with the code that names the protocol error.
+    errorHandler: (error, _socket, request) => request.log.info({ reason: error.message }, 'socket failed'),
+  });
+  // The plugin would upgrade a request to any route, and then log its URL.
+  app.addHook('onRequest', (request, _reply, done) => {
+    const isMisdirected = request.ws && request.routeOptions.url !== EVENTS_PATH;
+    done(isMisdirected ? new ApiError('validation_failed', `only ${EVENTS_PATH} accepts an upgrade`) : undefined);
+  });
+}
