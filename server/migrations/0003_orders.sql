@@ -28,6 +28,10 @@ CREATE TABLE orders (
   note text NOT NULL CHECK (char_length(note) <= 300),
   pickup_code text NOT NULL CHECK (char_length(pickup_code) = 4),
   ready_at timestamptz,
+  -- False while ready_at only says "as soon as possible", which is no ground for "almost ready".
+  has_ready_estimate boolean NOT NULL DEFAULT false,
+  -- The Idempotency-Key of the last pickup slot delay that moved ready_at.
+  delay_idempotency_key text,
   checked_in_at timestamptz,
   handoff_photo_id uuid REFERENCES photos ON DELETE SET NULL,
   chef_confirmed_at timestamptz,
@@ -42,8 +46,21 @@ CREATE TABLE orders (
 );
 CREATE INDEX ON orders (customer_id, created_at, id);
 CREATE INDEX ON orders (chef_id, created_at, id);
+CREATE INDEX ON orders (chef_id, starts_at);
+CREATE INDEX ON orders (listing_photo_id) WHERE listing_photo_id IS NOT NULL;
 CREATE INDEX ON orders (handoff_photo_id) WHERE handoff_photo_id IS NOT NULL;
 
+-- Partial indexes keep the cost of active lists, edits and timed rules independent of the number of closed orders.
+CREATE INDEX ON orders (customer_id, starts_at, id) WHERE status IN ('requested', 'accepted', 'preparing', 'ready', 'handed_over');
+CREATE INDEX ON orders (chef_id, starts_at, id) WHERE status IN ('requested', 'accepted', 'preparing', 'ready', 'handed_over');
+CREATE INDEX ON orders (listing_id) WHERE status IN ('requested', 'accepted', 'preparing', 'ready');
+CREATE INDEX ON orders (window_id) WHERE status IN ('requested', 'accepted', 'preparing', 'ready');
+CREATE INDEX ON orders (pickup_point_id) WHERE status IN ('requested', 'accepted', 'preparing', 'ready', 'handed_over');
+CREATE INDEX ON orders (starts_at) WHERE status IN ('requested', 'accepted', 'preparing', 'ready');
+CREATE INDEX ON orders (ready_at) WHERE status IN ('accepted', 'preparing') AND NOT almost_ready_notified;
+CREATE INDEX ON orders (chef_confirmed_at) WHERE status = 'handed_over';
+
+-- The changes after the request. The request itself is the order's created_at.
 CREATE TABLE order_status_changes (
   id integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
   order_id uuid NOT NULL REFERENCES orders,

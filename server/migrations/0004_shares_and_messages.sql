@@ -1,5 +1,6 @@
 CREATE TABLE location_shares (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  sequence_number bigint NOT NULL GENERATED ALWAYS AS IDENTITY,
   order_id uuid NOT NULL REFERENCES orders,
   sharer_id uuid NOT NULL REFERENCES users,
   token text NOT NULL UNIQUE,
@@ -13,10 +14,11 @@ CREATE TABLE location_shares (
   created_at timestamptz NOT NULL,
   expires_at timestamptz NOT NULL CHECK (expires_at - created_at <= interval '60 minutes'),
   ended_at timestamptz,
-  CHECK (ended_at IS NULL OR num_nonnulls(last_lat, last_lng, last_accuracy_meters, last_at, eta_sec) = 0),
-  -- A new share replaces the sharer's previous one on the same order.
-  UNIQUE (order_id, sharer_id)
+  CHECK (ended_at IS NULL OR num_nonnulls(last_lat, last_lng, last_accuracy_meters, last_at, eta_sec) = 0)
 );
+-- A new share ends the sharer's previous one on the same order.
+CREATE UNIQUE INDEX ON location_shares (order_id, sharer_id) WHERE ended_at IS NULL;
+CREATE INDEX ON location_shares (order_id);
 CREATE INDEX ON location_shares (sharer_id);
 CREATE INDEX ON location_shares (expires_at) WHERE ended_at IS NULL;
 

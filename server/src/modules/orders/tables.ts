@@ -28,6 +28,8 @@ export interface OrderTables {
     note: string;
     pickupCode: string;
     readyAt: Date | null;
+    hasReadyEstimate: Generated<boolean>;
+    delayIdempotencyKey: string | null;
     checkedInAt: Date | null;
     handoffPhotoId: string | null;
     chefConfirmedAt: Date | null;

@@ -4,6 +4,7 @@ import type { Generated, Selectable } from 'kysely';
 export interface ShareTables {
   locationShares: {
     id: Generated<string>;
+    sequenceNumber: Generated<string>;
     orderId: string;
     sharerId: string;
     token: string;

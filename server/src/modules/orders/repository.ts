@@ -1,0 +1,100 @@
+import { OPEN_ORDER_STATUSES, type OrderActor, type OrderStatus } from '@porchplate/contract';
+import { expressionBuilder, sql, type Expression, type RawBuilder, type SqlBool, type UpdateObject } from 'kysely';
+import type { Database } from '../../infrastructure/database';
+import type { Tables } from '../../infrastructure/tables';
+import type { OrderRow } from './tables';
+
+// Lock order, in every transaction: pickup point, listing, users (advisory), orders by id, windows by id, shares.
+
+export type OrderCondition = Expression<SqlBool>;
+export type OrderUpdate = UpdateObject<Tables, 'orders'>;
+
+/** Builds conditions on the orders table. */
+export const orderExpression = expressionBuilder<Tables, 'orders'>();
+
+export const IS_OPEN: OrderCondition = orderExpression('orders.status', 'in', OPEN_ORDER_STATUSES);
+
+export function matchOrderIds(orderIds: string[]): OrderCondition {
+  return sql`orders.id = any(${orderIds}::uuid[])`;
+}
+
+export function matchParty(userId: string): OrderCondition {
+  return orderExpression.or([
+    orderExpression('orders.customerId', '=', userId),
+    orderExpression('orders.chefId', '=', userId),
+  ]);
+}
+
+/** Takes the lock that serializes a user's new orders and messages with their blocks, suspension and deletion. */
+export function selectUserLock(userId: string): RawBuilder<unknown> {
+  return sql`pg_advisory_xact_lock(hashtextextended(${userId}, 0))`;
+}
+
+export async function lockUsers(transaction: Database, userIds: string[]): Promise<void> {
+  for (const userId of userIds.toSorted()) {
+    await sql`select ${selectUserLock(userId)}`.execute(transaction);
+  }
+}
+
+/** A subquery: whether the user's account exists and is not suspended. */
+export function selectIsAccountActive(userId: string | Expression<string>): RawBuilder<boolean> {
+  return sql`exists (select from accounts where accounts.id = ${userId} and accounts.suspended_at is null)`;
+}
+
+export function findOrder(database: Database, condition: OrderCondition): Promise<OrderRow | undefined> {
+  return database.selectFrom('orders').selectAll().where(condition).limit(1).executeTakeFirst();
+}
+
+export async function listOrderIds(database: Database, condition: OrderCondition, limit: number): Promise<string[]> {
+  const rows = await database.selectFrom('orders').select('id').where(condition).limit(limit).execute();
+  return rows.map(row => row.id);
+}
+
+/** An order that another transaction changes meanwhile is returned only if it still meets the condition. */
+export function lockOrders(transaction: Database, condition: OrderCondition): Promise<OrderRow[]> {
+  return transaction.selectFrom('orders').selectAll().where(condition).orderBy('id').forNoKeyUpdate().execute();
+}
+
+export function updateOrders(transaction: Database, orders: OrderRow[], update: OrderUpdate): Promise<OrderRow[]> {
+  return transaction
+    .updateTable('orders')
+    .set(update)
+    .where(matchOrderIds(orders.map(order => order.id)))
+    .returningAll()
+    .execute();
+}
+
+export async function insertStatusChanges(
+  transaction: Database,
+  orders: OrderRow[],
+  change: { status: OrderStatus; actor: OrderActor; reason: string | null; createdAt: Date },
+): Promise<void> {
+  await transaction
+    .insertInto('orderStatusChanges')
+    .values(orders.map(order => ({ ...change, orderId: order.id })))
+    .execute();
+}
+
+export async function releasePortions(transaction: Database, orders: OrderRow[]): Promise<void> {
+  await sql`
+    with locked_window as materialized (
+      select id from pickup_windows where id = any(${orders.map(order => order.windowId)}::uuid[])
+      order by id for no key update
+    )
+    update pickup_windows
+    set portions_taken = portions_taken - (
+      select sum(quantity) from orders
+      where ${matchOrderIds(orders.map(order => order.id))} and orders.window_id = pickup_windows.id
+    )
+    from locked_window where locked_window.id = pickup_windows.id
+  `.execute(transaction);
+}
+
+export async function isPickupPointRevoked(database: Database, pickupPointId: string): Promise<boolean> {
+  const point = await database
+    .selectFrom('pickupPoints')
+    .select('revokedAt')
+    .where('id', '=', pickupPointId)
+    .executeTakeFirst();
+  return point?.revokedAt !== null;
+}
