@@ -1,5 +1,5 @@
 import type { PaymentMethod } from '@porchplate/contract';
-import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import { sql, type Insertable, type RawBuilder, type SelectQueryBuilder, type Updateable } from 'kysely';
 import type { Database } from '../../infrastructure/database';
 import type { TimeCursor } from '../../infrastructure/pagination';
 import type { Tables } from '../../infrastructure/tables';
@@ -18,6 +18,11 @@ export interface ListingDetailRow
 
 /** A condition on listings joined with pickupPoints. */
 const isListed = sql<boolean>`(listings.published and pickup_points.revoked_at is null)`;
+
+/** A condition on listings joined with pickupPoints: the listing is listed and has a window that has not ended. */
+export function selectIsCurrentListing(now: Date): RawBuilder<boolean> {
+  return sql`(${isListed} and exists (select from pickup_windows where listing_id = listings.id and ends_at > ${now}))`;
+}
 
 function selectListingDetails(
   database: Database,
@@ -71,15 +76,14 @@ export function listChefListings(
   ).execute();
 }
 
-/** Listed dishes with a window that has not ended, newest first. */
+/** Newest first. */
 export function listCurrentListings(
   database: Database,
   { viewerId, chefId, now, rowCount }: { viewerId: string; chefId: string; now: Date; rowCount: number },
 ): Promise<ListingDetailRow[]> {
   return selectListingDetails(database, viewerId)
     .where('listings.chefId', '=', chefId)
-    .where(isListed)
-    .where(sql<boolean>`exists (select from pickup_windows where listing_id = listings.id and ends_at > ${now})`)
+    .where(selectIsCurrentListing(now))
     .orderBy('listings.createdAt', 'desc')
     .orderBy('listings.id', 'desc')
     .limit(rowCount)

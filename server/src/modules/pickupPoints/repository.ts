@@ -1,8 +1,8 @@
-import { OPEN_ORDER_STATUSES } from '@porchplate/contract';
 import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import type { Database } from '../../infrastructure/database';
 import type { TimeCursor } from '../../infrastructure/pagination';
 import type { Tables } from '../../infrastructure/tables';
+import { IS_OPEN } from '../orders/repository';
 import type { PickupPointRow } from './tables';
 
 export interface PickupPointUsageRow extends PickupPointRow {
@@ -12,11 +12,7 @@ export interface PickupPointUsageRow extends PickupPointRow {
 
 const listingCount = sql<number>`(select count(*)::int from listings where pickup_point_id = pickup_points.id)`;
 
-const openOrderCount = sql<number>`(
-  select count(*)::int from orders
-  where orders.chef_id = pickup_points.chef_id and orders.pickup_point_id = pickup_points.id
-    and orders.status in (${sql.join(OPEN_ORDER_STATUSES.map(status => sql.lit(status)))})
-)`;
+const openOrderCount = sql<number>`(select count(*)::int from orders where pickup_point_id = pickup_points.id and ${IS_OPEN})`;
 
 function selectPickupPoints(database: Database): SelectQueryBuilder<Tables, 'pickupPoints', PickupPointUsageRow> {
   return database

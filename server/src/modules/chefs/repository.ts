@@ -1,0 +1,96 @@
+import type { PaymentMethod, Rating } from '@porchplate/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../infrastructure/database';
+import type { TimeCursor } from '../../infrastructure/pagination';
+import type { Tables } from '../../infrastructure/tables';
+import { selectIsCurrentListing } from '../listings/repository';
+import { selectHasVerifiedPoint, type UserSummaryRow } from '../users/summary';
+import { selectIsChefAvailable } from './availability';
+
+const RECENT_RATING_COUNT = 10;
+
+interface ChefRow extends UserSummaryRow {
+  bio: string;
+  paymentMethods: PaymentMethod[];
+  createdAt: Date;
+  hasVerifiedPoint: boolean;
+}
+
+interface FollowedChefRow extends ChefRow {
+  followedAt: Date;
+  currentListingCount: number;
+}
+
+function selectVisibleChefs(database: Database, viewerId: string): SelectQueryBuilder<Tables, 'users', ChefRow> {
+  return database
+    .selectFrom('users')
+    .select(['id', 'displayName', 'photoId', 'badges', 'ratingCount', 'ratingSum', 'bio', 'paymentMethods'])
+    .select(['users.createdAt', selectHasVerifiedPoint('users.id').as('hasVerifiedPoint')])
+    .where('isChef', '=', true)
+    .where(selectIsChefAvailable(viewerId, 'users.id'));
+}
+
+export function findVisibleChef(
+  database: Database,
+  viewerId: string,
+  chefId: string,
+): Promise<(ChefRow & { isFollowed: boolean }) | undefined> {
+  return selectVisibleChefs(database, viewerId)
+    .select(
+      sql<boolean>`exists (select from follows where follower_id = ${viewerId} and chef_id = users.id)`.as(
+        'isFollowed',
+      ),
+    )
+    .where('id', '=', chefId)
+    .executeTakeFirst();
+}
+
+/** Most recently followed first. */
+export function listFollowedChefs(
+  database: Database,
+  { followerId, now, cursor, rowCount }: { followerId: string; now: Date; cursor?: TimeCursor; rowCount: number },
+): Promise<FollowedChefRow[]> {
+  const currentListingCount = sql<number>`(
+    select count(*)::int from listings join pickup_points on pickup_points.id = listings.pickup_point_id
+    where listings.chef_id = users.id and ${selectIsCurrentListing(now)}
+  )`;
+  const query = selectVisibleChefs(database, followerId)
+    .innerJoin('follows', 'follows.chefId', 'users.id')
+    .select(['follows.createdAt as followedAt', currentListingCount.as('currentListingCount')])
+    .where('followerId', '=', followerId)
+    .orderBy('follows.createdAt', 'desc')
+    .orderBy('follows.chefId', 'desc')
+    .limit(rowCount);
+  return (
+    cursor ? query.where(eb => eb(eb.refTuple('follows.createdAt', 'follows.chefId'), '<', eb.tuple(...cursor))) : query
+  ).execute();
+}
+
+export function listRecentRatings(
+  database: Database,
+  chefId: string,
+): Promise<(Omit<Rating, 'createdAt'> & { createdAt: Date })[]> {
+  return database
+    .selectFrom('ratings')
+    .innerJoin('users', 'users.id', 'ratings.customerId')
+    .innerJoin('orders', 'orders.id', 'ratings.orderId')
+    .select(['ratings.id', 'stars', 'comment', 'users.displayName as authorName', 'listingName', 'ratings.createdAt'])
+    .where('ratings.chefId', '=', chefId)
+    .where('removedAt', 'is', null)
+    .where('comment', '<>', '')
+    .orderBy('ratings.createdAt', 'desc')
+    .limit(RECENT_RATING_COUNT)
+    .execute();
+}
+
+export async function insertFollow(database: Database, followerId: string, chefId: string, now: Date): Promise<void> {
+  await database
+    .insertInto('follows')
+    .values({ followerId, chefId, createdAt: now })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+export async function deleteFollow(database: Database, followerId: string, chefId: string): Promise<void> {
+  await database.deleteFrom('follows').where('followerId', '=', followerId).where('chefId', '=', chefId).execute();
+}
