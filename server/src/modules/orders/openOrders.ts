@@ -39,8 +39,7 @@ function matchOpenOrders({ partyIds = [], ...columns }: OpenOrderFilter): OrderC
   return orderExpression.and([IS_OPEN, orderExpression.and(columns), ...partyIds.map(matchParty)]);
 }
 
-/** Call it before writing to a window whose orders the transaction also changes: orders are locked before windows. */
-export async function lockOpenOrders(transaction: Database, filter: OpenOrderFilter): Promise<OrderRow[]> {
+async function lockOpenOrders(transaction: Database, filter: OpenOrderFilter): Promise<OrderRow[]> {
   await lockUsers(transaction, filter.partyIds ?? []);
   return lockOrders(transaction, matchOpenOrders(filter));
 }
