@@ -1,0 +1,139 @@
+import type { GeocodeResult } from '@porchplate/contract';
+import type { Database } from '../../infrastructure/database';
+import { countKnownTokens, hasOnlyPostcodeBefore, isContextOf, listContextWords, type NameMatch } from './nameMatches';
+import { isHouseNumberToken, type QueryToken } from './queryParser';
+import { findIntersections, findNearestHouseNumbers } from './repository';
+import type { AddressRow } from './tables';
+import { CONNECTOR_WORDS } from './vocabulary';
+import { hasDigit, parseNumericPart, splitFoldedWords } from './words';
+
+/** A result that accounts for every token of the query. */
+export interface Candidate extends GeocodeResult {
+  countryCode?: string | null;
+  score: number;
+}
+
+interface AddressReading {
+  street: NameMatch;
+  houseNumber: string;
+  numericPart: number;
+  trailingTokens: QueryToken[];
+}
+
+const MAX_ADDRESS_READING_COUNT = 24;
+const ADDRESS_BONUS = 4;
+const INTERSECTION_BONUS = 2;
+const EXACT_HOUSE_NUMBER_BONUS = 0.2;
+const LOCALITY_TOKEN_BONUS = 0.1;
+/** For each token that is read as context, so that "Golden Gate Park" is the park and not a street near it. */
+const TRAILING_TOKEN_PENALTY = 0.6;
+const UNKNOWN_NUMBER_PENALTY = 1.5;
+
+/** The entries that the whole query names. */
+export function listEntryCandidates(tokens: QueryToken[], matches: NameMatch[]): Candidate[] {
+  return matches.flatMap(({ entry, startIndex, endIndex, score }) => {
+    const trailingTokens = tokens.slice(endIndex);
+    const isStartValid = startIndex === 0 || (entry.kind === 'town' && hasOnlyPostcodeBefore(tokens, startIndex));
+    if (!isStartValid || !isContextOf(entry, trailingTokens)) {
+      return [];
+    }
+    const unknownTokens = trailingTokens.filter(token => countKnownTokens([token], listContextWords(entry)) === 0);
+    const unknownCount = startIndex + unknownTokens.length;
+    // A bare number is a name only if nothing else is typed: "24 94110" is not 24th Street.
+    if (unknownCount > 0 && tokens.slice(startIndex, endIndex).every(token => /^\d+$/.test(token.text))) {
+      return [];
+    }
+    const penalty = TRAILING_TOKEN_PENALTY * trailingTokens.length + UNKNOWN_NUMBER_PENALTY * unknownCount;
+    return { ...entry, score: score - penalty };
+  });
+}
+
+/** Takes the house number from before the street's name, or else from after it. */
+function readAddress(tokens: QueryToken[], street: NameMatch): AddressReading | undefined {
+  const { startIndex, endIndex, entry } = street;
+  const isNumberFirst = startIndex > 0;
+  const hasLetterSuffix = isHouseNumberToken(tokens, endIndex + 1) && !hasDigit(tokens[endIndex + 1]?.text ?? '');
+  const [numberStart, numberEnd] = isNumberFirst ? [0, startIndex] : [endIndex, endIndex + (hasLetterSuffix ? 2 : 1)];
+  const numberTexts = tokens.slice(numberStart, numberEnd).map(token => token.text);
+  const trailingTokens = tokens.slice(Math.max(endIndex, numberEnd));
+  // Of "4/123" and "10-12", the number beside the name is the house's.
+  const numericPart = parseNumericPart(numberTexts.findLast(hasDigit) ?? '');
+
+  const isHouseNumber = numberTexts.every((_, offset) => isHouseNumberToken(tokens, numberStart + offset));
+  return entry.kind === 'street' && isHouseNumber && numericPart !== undefined && isContextOf(entry, trailingTokens)
+    ? { street, houseNumber: numberTexts.join(''), numericPart, trailingTokens }
+    : undefined;
+}
+
+function createAddressCandidate(reading: AddressReading, addresses: AddressRow[]): Candidate | undefined {
+  const { street, houseNumber, numericPart, trailingTokens } = reading;
+  const score = street.score - TRAILING_TOKEN_PENALTY * trailingTokens.length;
+  const [address] = addresses
+    .filter(row => row.numericPart === numericPart)
+    .map((row): Candidate => {
+      const isExact = splitFoldedWords(row.houseNumber).join('') === houseNumber;
+      const localityCount = countKnownTokens(trailingTokens, splitFoldedWords(`${row.areaLabel} ${row.postcode}`));
+      const bonus = ADDRESS_BONUS + (isExact ? EXACT_HOUSE_NUMBER_BONUS : 0) + LOCALITY_TOKEN_BONUS * localityCount;
+      return { ...row, kind: 'address', score: score + bonus };
+    })
+    .sort((first, second) => second.score - first.score);
+  if (address) {
+    return address;
+  }
+  // An unknown number gives the street, not an invented address, at the nearest known number if there is one.
+  const [nearestAddress] = addresses;
+  const isNumberFirst = street.startIndex > 0;
+  if (nearestAddress) {
+    return { ...nearestAddress, kind: 'street', label: street.entry.label, score };
+  }
+  return isNumberFirst ? { ...street.entry, score: score - UNKNOWN_NUMBER_PENALTY } : undefined;
+}
+
+export async function findAddressCandidates(
+  database: Database,
+  tokens: QueryToken[],
+  matches: NameMatch[],
+): Promise<Candidate[]> {
+  const readings = matches.flatMap(match => readAddress(tokens, match) ?? []).slice(0, MAX_ADDRESS_READING_COUNT);
+  if (readings.length === 0) {
+    return [];
+  }
+  const requests = readings.map(({ street, numericPart }) => ({ streetId: street.entry.entryId, numericPart }));
+  const addresses = await findNearestHouseNumbers(database, requests);
+  return readings.flatMap(
+    (reading, index) =>
+      createAddressCandidate(
+        reading,
+        addresses.filter(address => address.requestIndex === index),
+      ) ?? [],
+  );
+}
+
+export async function findIntersectionCandidates(
+  database: Database,
+  tokens: QueryToken[],
+  matches: NameMatch[],
+): Promise<Candidate[]> {
+  const streets = matches.filter(match => match.entry.kind === 'street');
+  const pairs = streets
+    .filter(first => first.startIndex === 0 && CONNECTOR_WORDS.has(tokens[first.endIndex]?.text ?? ''))
+    .flatMap(first =>
+      streets
+        .filter(second => second.startIndex === first.endIndex + 1)
+        .filter(second => isContextOf(second.entry, tokens.slice(second.endIndex)))
+        .map(second => ({ first, second })),
+    );
+  if (pairs.length === 0) {
+    return [];
+  }
+  const intersections = await findIntersections(database, [...new Set(streets.map(match => match.entry.entryId))]);
+  return pairs.flatMap(({ first, second }) =>
+    intersections
+      .filter(row => row.streetId === first.entry.entryId && row.crossStreetId === second.entry.entryId)
+      .map((row): Candidate => {
+        const penalty = TRAILING_TOKEN_PENALTY * (tokens.length - second.endIndex);
+        const score = (first.score + second.score) / 2 + INTERSECTION_BONUS - penalty;
+        return { ...row, kind: 'intersection', label: `${first.entry.label} & ${second.entry.label}`, score };
+      }),
+  );
+}

@@ -1,0 +1,109 @@
+import { CONNECTOR_WORDS, EXPANSIONS, UNIT_WORDS } from './vocabulary';
+import { foldWord, hasDigit, joinSearchKey, splitWords, transliterateWord } from './words';
+
+export interface QueryToken {
+  text: string;
+  /** The folded text and what it may abbreviate. */
+  spellings: string[];
+  /** Known words at one edit from a spelling. Empty until the query has failed as typed. */
+  corrections: string[];
+}
+
+/** A run of tokens, from startIndex up to endIndex (exclusive), that may be a name. */
+export interface Phrase {
+  startIndex: number;
+  endIndex: number;
+  searchKey: string;
+  /** Whether the user may still be typing the phrase's last word. */
+  allowsPrefix: boolean;
+  isCorrected: boolean;
+}
+
+const MAX_TOKEN_COUNT = 20;
+const MAX_PHRASE_TOKEN_COUNT = 8;
+const MAX_SPELLINGS_PER_PHRASE = 60;
+const MAX_PHRASE_COUNT = 600;
+
+const UNIT_WORD = `(?:${UNIT_WORDS.join('|')})`;
+const UNIT_NUMBER = String.raw`(?:\d{1,4}-?[a-z]{0,2}|[a-z]-?\d{0,4})`;
+/** Matches "Apt 4B", "Unit #2", "#12", "3rd floor" and "2. OG". */
+const UNIT_PATTERN = new RegExp(
+  String.raw`(?:\b\d+(?:st|nd|rd|th|\.|º)\s*(?:floor|fl|piso|og)|\b${UNIT_WORD}(?![a-z])[\s.#]*${UNIT_NUMBER}|#\s*${UNIT_NUMBER})(?![\p{L}\p{N}])`,
+  'giu',
+);
+/** Matches "corner of" and the "No." before a house number. */
+const FILLER_PATTERN = /^(?:the )?corner of\b|\b(?:no|nr|nº|n°|num)\.?\s*(?=\d)/giu;
+
+function formatOrdinal(number: number): string {
+  const isTeen = number % 100 >= 11 && number % 100 <= 13;
+  return `${number}${(!isTeen && ['th', 'st', 'nd', 'rd'][number % 10]) || 'th'}`;
+}
+
+function createToken(word: string): QueryToken {
+  const text = foldWord(word);
+  const spellings = [text, transliterateWord(word)].flatMap(spelling => [
+    spelling,
+    ...(EXPANSIONS.get(spelling) ?? []),
+    spelling.replace(/(?<=...)str$/, 'strasse').replace(/(?<=...)pl$/, 'platz'),
+  ]);
+  const ordinals = /^\d{1,3}$/.test(text) ? [formatOrdinal(Number(text))] : [];
+  return { text, spellings: [...new Set([...spellings, ...ordinals])], corrections: [] };
+}
+
+export function tokenizeQuery(query: string): QueryToken[] {
+  const text = query
+    .replace(/^#(?=\d+\s+\p{L})/u, '')
+    .replace(UNIT_PATTERN, ' ')
+    .replace(FILLER_PATTERN, ' ')
+    .replace(/(?<=\p{L}\.?)\s*\/\s*(?=\p{L}|\d+(?:st|nd|rd|th))/gu, ' and ');
+  return splitWords(text).slice(0, MAX_TOKEN_COUNT).map(createToken);
+}
+
+/** Whether the token can be part of a house number, as both tokens of "12 b" are. */
+export function isHouseNumberToken(tokens: QueryToken[], index: number): boolean {
+  const text = tokens[index]?.text ?? '';
+  const isLetterSuffix = text.length === 1 && /^\d+$/.test(tokens[index - 1]?.text ?? '');
+  return /^\d+[a-z½]?$/.test(text) || isLetterSuffix;
+}
+
+/** A name starts the query, or follows a leading house number or the connector of an intersection. */
+function canStartName(tokens: QueryToken[], index: number): boolean {
+  const precedingTokens = tokens.slice(0, index);
+  return (
+    precedingTokens.every((_, precedingIndex) => isHouseNumberToken(tokens, precedingIndex)) ||
+    CONNECTOR_WORDS.has(precedingTokens.at(-1)?.text ?? '')
+  );
+}
+
+function listPhrasesFrom(tokens: QueryToken[], startIndex: number): Phrase[] {
+  const phrases: Phrase[] = [];
+  let spellings = [{ words: [] as string[], isCorrected: false }];
+  tokens.slice(startIndex, startIndex + MAX_PHRASE_TOKEN_COUNT).forEach((token, offset) => {
+    const endIndex = startIndex + offset + 1;
+    // A phrase holds at most one correction.
+    spellings = [
+      ...spellings.flatMap(({ words, isCorrected }) =>
+        token.spellings.map(word => ({ words: [...words, word], isCorrected })),
+      ),
+      ...spellings
+        .filter(({ isCorrected }) => !isCorrected)
+        .flatMap(({ words }) => token.corrections.map(word => ({ words: [...words, word], isCorrected: true }))),
+    ].slice(0, MAX_SPELLINGS_PER_PHRASE * (offset + 1));
+
+    for (const { words, isCorrected } of spellings) {
+      // A number after a name is a house number or a postcode, not an unfinished word.
+      const isUnfinished = endIndex === tokens.length && words.at(-1) === token.text;
+      const allowsPrefix = isUnfinished && !(offset > 0 && hasDigit(token.text));
+      phrases.push({ startIndex, endIndex, searchKey: joinSearchKey(words), allowsPrefix, isCorrected });
+    }
+  });
+  return phrases;
+}
+
+/** Every way to read a part of the query as a name, shortest first. */
+export function listPhrases(tokens: QueryToken[]): Phrase[] {
+  return tokens
+    .flatMap((_, index) => (canStartName(tokens, index) ? listPhrasesFrom(tokens, index) : []))
+    .sort((first, second) => first.endIndex - first.startIndex - (second.endIndex - second.startIndex))
+    .slice(0, MAX_PHRASE_COUNT);
+}

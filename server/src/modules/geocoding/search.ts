@@ -1,0 +1,81 @@
+import { calculateDistanceMeters, type GeocodeQuery, type GeocodeResult, type Language } from '@porchplate/contract';
+import type { Database } from '../../infrastructure/database';
+import { findAddressCandidates, findIntersectionCandidates, listEntryCandidates, type Candidate } from './candidates';
+import { getCountryName } from './countries';
+import { findNameMatches } from './nameMatches';
+import { tokenizeQuery, type QueryToken } from './queryParser';
+import { findKnownWords } from './repository';
+import { listSingleEdits } from './words';
+
+const MAX_RESULT_COUNT = 8;
+/** A candidate this far below the best one is noise beside it. */
+const MAX_SCORE_GAP = 4;
+const CORRECTABLE_WORD = /^(?=.*\D).{2,24}$/;
+const MAX_CORRECTED_TOKEN_COUNT = 8;
+const MAX_CORRECTIONS_PER_TOKEN = 30;
+/** The region and the world list can hold the same town or neighbourhood, with different centres. */
+const DUPLICATE_AREA_METERS = 5_000;
+const DUPLICATE_POINT_METERS = 300;
+
+async function findCandidates(database: Database, tokens: QueryToken[], query: GeocodeQuery): Promise<Candidate[]> {
+  const matches = await findNameMatches(database, tokens, query.origin);
+  return [
+    ...listEntryCandidates(tokens, matches),
+    ...(await findAddressCandidates(database, tokens, matches)),
+    ...(await findIntersectionCandidates(database, tokens, matches)),
+  ];
+}
+
+async function addCorrections(database: Database, tokens: QueryToken[]): Promise<QueryToken[]> {
+  const editsByToken = tokens.slice(0, MAX_CORRECTED_TOKEN_COUNT).map(({ text, spellings }) => {
+    // Only "hauptstr" and its long form are edited: an edit of what "st" abbreviates would be a second typo.
+    const typedSpellings = spellings.filter(
+      spelling => spelling.startsWith(text) && (spelling === text || text.length > 5),
+    );
+    return new Set(typedSpellings.filter(spelling => CORRECTABLE_WORD.test(spelling)).flatMap(listSingleEdits));
+  });
+  const knownWords = await findKnownWords(
+    database,
+    editsByToken.flatMap(edits => [...edits]),
+  );
+  return tokens.map((token, index) => {
+    const corrections = new Set(knownWords.filter(word => editsByToken[index]?.has(word)));
+    return { ...token, corrections: [...corrections].slice(0, MAX_CORRECTIONS_PER_TOKEN) };
+  });
+}
+
+function isDuplicate(first: Candidate, second: Candidate): boolean {
+  const isWide = [first, second].every(({ kind }) => kind === 'town' || kind === 'neighbourhood' || kind === 'street');
+  const maxDistanceMeters = isWide ? DUPLICATE_AREA_METERS : DUPLICATE_POINT_METERS;
+  return first.label === second.label && calculateDistanceMeters(first, second) < maxDistanceMeters;
+}
+
+function selectBestCandidates(candidates: Candidate[]): Candidate[] {
+  const selected: Candidate[] = [];
+  for (const candidate of candidates.toSorted((first, second) => second.score - first.score)) {
+    const isRelevant = candidate.score >= (selected[0] ?? candidate).score - MAX_SCORE_GAP;
+    if (isRelevant && selected.length < MAX_RESULT_COUNT && !selected.some(other => isDuplicate(other, candidate))) {
+      selected.push(candidate);
+    }
+  }
+  return selected;
+}
+
+function toResult({ label, areaLabel, countryCode, kind, lat, lng }: Candidate, language: Language): GeocodeResult {
+  const areaNames = [areaLabel, countryCode && getCountryName(countryCode, language)];
+  return { label, areaLabel: areaNames.filter(Boolean).join(', '), kind, lat, lng };
+}
+
+/** Corrects spelling only when the query as typed finds nothing, so that a correction never displaces a match. */
+export async function searchGazetteer(
+  database: Database,
+  query: GeocodeQuery,
+  language: Language,
+): Promise<GeocodeResult[]> {
+  const tokens = tokenizeQuery(query.q);
+  let candidates = await findCandidates(database, tokens, query);
+  if (candidates.length === 0) {
+    candidates = await findCandidates(database, await addCorrections(database, tokens), query);
+  }
+  return selectBestCandidates(candidates).map(candidate => toResult(candidate, language));
+}

@@ -1,0 +1,40 @@
+import type { Coordinates, GeocodeKind } from '@porchplate/contract';
+
+export type GazetteerSource = 'region' | 'world';
+
+export interface NameRow extends Coordinates {
+  source: GazetteerSource;
+  searchKey: string;
+  weight: number;
+  entryId: number;
+  kind: GeocodeKind;
+  label: string;
+  areaLabel: string;
+  /** Set for a world town, whose country is named in the caller's language. */
+  countryCode: string | null;
+  /** Space-separated words that may follow the name in a query: neighbourhood, town, state and postcodes. */
+  contextWords: string;
+  radiusMeters: number | null;
+}
+
+export interface AddressRow extends Coordinates {
+  streetId: number;
+  numericPart: number;
+  houseNumber: string;
+  label: string;
+  areaLabel: string;
+  postcode: string;
+}
+
+export interface IntersectionRow extends Coordinates {
+  streetId: number;
+  crossStreetId: number;
+  areaLabel: string;
+}
+
+export interface GeocodingTables {
+  gazetteerNames: NameRow;
+  gazetteerWords: { word: string; source: GazetteerSource };
+  gazetteerAddresses: AddressRow;
+  gazetteerIntersections: IntersectionRow;
+}

@@ -1,0 +1,111 @@
+import type { GeocodeKind } from '@porchplate/contract';
+import { listCountryWords } from '../modules/geocoding/countries';
+import type { AddressRow, IntersectionRow } from '../modules/geocoding/tables';
+import { hasDigit } from '../modules/geocoding/words';
+import type { Extract, ExtractPlace } from './extract';
+import { clusterPoints, getBoundsCentre, getCentralPoint, groupBy } from './geometry';
+import { createLocalityFinder, getPopulation, getRadiusMeters, type LocalityFinder } from './localities';
+import { getTownWeight, type GazetteerEntry } from './nameRows';
+import { createAddressRows, createIntersectionRows, createStreetEntry, groupStreets } from './streets';
+import { findNearestTown, type WorldTown } from './worldTowns';
+
+/** The content of a region's gazetteer file. */
+export interface Gazetteer {
+  entries: GazetteerEntry[];
+  addresses: AddressRow[];
+  intersections: IntersectionRow[];
+}
+
+type UnnumberedEntry = Omit<GazetteerEntry, 'id'>;
+
+const WEIGHTS: Partial<Record<GeocodeKind, number>> = { neighbourhood: 7, park: 5.8, station: 5.6, market: 5.6 };
+const POSTCODE_WEIGHT = 6;
+const LANDMARK_WEIGHT = 3.8;
+const MIN_TOWN_WEIGHT = 7;
+/** For a place with an encyclopedia article. */
+const NOTABLE_BONUS = 0.9;
+/** A place is often mapped as both a node and an outline. */
+const DUPLICATE_CELL_DEGREES = 0.003;
+const DUPLICATE_AREA_CELL_DEGREES = 0.015;
+
+function getPlaceWeight(place: ExtractPlace): number {
+  if (place.kind === 'town') {
+    return Math.max(getTownWeight(getPopulation(place)), MIN_TOWN_WEIGHT);
+  }
+  return (WEIGHTS[place.kind] ?? LANDMARK_WEIGHT) + (place.isNotable ? NOTABLE_BONUS : 0);
+}
+
+function mergeDuplicatePlaces(places: ExtractPlace[]): ExtractPlace[] {
+  return [...groupBy(places, place => `${place.kind} ${place.name}`).values()]
+    .flatMap(group =>
+      clusterPoints(group, group.some(getRadiusMeters) ? DUPLICATE_AREA_CELL_DEGREES : DUPLICATE_CELL_DEGREES),
+    )
+    .map(cluster => cluster.reduce((best, place) => (getPlaceWeight(place) > getPlaceWeight(best) ? place : best)));
+}
+
+function createPlaceEntry(place: ExtractPlace, findLocality: LocalityFinder): UnnumberedEntry {
+  const { name, alternativeNames, kind, lat, lng } = place;
+  const { label, townName, words } = findLocality(place);
+  return {
+    kind,
+    name,
+    alternativeNames,
+    weight: getPlaceWeight(place),
+    areaLabel: kind === 'neighbourhood' ? townName : label,
+    contextWords: words,
+    radiusMeters: getRadiusMeters(place),
+    lat,
+    lng,
+  };
+}
+
+function createPostcodeEntries({ addresses }: Extract, findLocality: LocalityFinder): UnnumberedEntry[] {
+  // A ZIP+4 code belongs to its five-digit postcode.
+  const addressesByPostcode = groupBy(addresses, ({ postcode }) =>
+    postcode.toUpperCase().replace(/^(\d{5})-\d{4}$/, '$1'),
+  );
+  return [...addressesByPostcode]
+    .filter(([postcode]) => hasDigit(postcode) && /^[A-Z\d -]{3,10}$/.test(postcode))
+    .map(([postcode, members]) => {
+      // The largest cluster leaves out addresses whose postcode is mistyped.
+      const cluster = clusterPoints(members, DUPLICATE_CELL_DEGREES).reduce((largest, other) =>
+        other.length > largest.length ? other : largest,
+      );
+      const { lat, lng } = getCentralPoint(cluster);
+      const { label, words } = findLocality({ lat, lng });
+      const entry = { name: postcode, alternativeNames: [], areaLabel: label, contextWords: words, lat, lng };
+      return { ...entry, kind: 'postcode', weight: POSTCODE_WEIGHT };
+    });
+}
+
+/** Stands in for the town of an extract that is cut so tightly that it lacks the town's own node. */
+function toPlace({ name, population, lat, lng }: WorldTown): ExtractPlace {
+  return { name, alternativeNames: [], kind: 'town', population, isNotable: false, lat, lng };
+}
+
+export function buildGazetteer(extract: Extract, countryCode: string, worldTowns: WorldTown[]): Gazetteer {
+  const places = mergeDuplicatePlaces(extract.places);
+  const nearestTown = findNearestTown(worldTowns, getBoundsCentre(extract.bounds), countryCode);
+  const hasTown = places.some(place => place.kind === 'town');
+  const findLocality = createLocalityFinder(hasTown || !nearestTown ? places : [...places, toPlace(nearestTown)]);
+  const regionWords = [...(nearestTown?.contextWords ?? []), ...listCountryWords(countryCode)];
+
+  const streets = groupStreets(extract);
+  const otherEntries = [
+    ...places.map(place => createPlaceEntry(place, findLocality)),
+    ...createPostcodeEntries(extract, findLocality),
+  ];
+  const entries = [
+    ...streets.map(street => createStreetEntry(street, findLocality)),
+    ...otherEntries.map((entry, index) => ({ ...entry, id: streets.length + index })),
+  ];
+  return {
+    entries: entries.map(entry => ({
+      ...entry,
+      ...(entry.kind === 'town' && { areaLabel: nearestTown?.areaLabel ?? '', countryCode }),
+      contextWords: [...new Set([...entry.contextWords, ...regionWords])],
+    })),
+    addresses: streets.flatMap(street => createAddressRows(street, countryCode, findLocality)),
+    intersections: createIntersectionRows(streets, findLocality),
+  };
+}

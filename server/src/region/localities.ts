@@ -1,0 +1,66 @@
+import type { Coordinates } from '@porchplate/contract';
+import { findEnclosingArea, type Area } from '../modules/geocoding/areas';
+import { foldWord, splitFoldedWords, splitWords, transliterateWord } from '../modules/geocoding/words';
+import type { ExtractPlace } from './extract';
+import { getTownRadiusMeters } from './nameRows';
+
+export interface Locality {
+  /** Such as "Mission District, San Francisco". */
+  label: string;
+  townName: string;
+  words: string[];
+}
+
+export type LocalityFinder = (position: Coordinates) => Locality;
+
+/** Positions in one cell of about 100 m share their locality. */
+const CELLS_PER_DEGREE = 1_000;
+
+const DEFAULT_POPULATIONS: Partial<Record<string, number>> = { city: 200_000, town: 20_000, village: 2_000 };
+const NEIGHBOURHOOD_RADII_METERS: Partial<Record<string, number>> = { borough: 1_500, suburb: 1_300, quarter: 900 };
+const DEFAULT_NEIGHBOURHOOD_RADIUS_METERS = 600;
+
+export function getPopulation({ population, placeType = '' }: ExtractPlace): number {
+  return population ?? DEFAULT_POPULATIONS[placeType] ?? 0;
+}
+
+/** Undefined for a place that is neither a town nor a neighbourhood. */
+export function getRadiusMeters(place: ExtractPlace): number | undefined {
+  if (place.kind === 'neighbourhood') {
+    return NEIGHBOURHOOD_RADII_METERS[place.placeType ?? ''] ?? DEFAULT_NEIGHBOURHOOD_RADIUS_METERS;
+  }
+  return place.kind === 'town' ? getTownRadiusMeters(getPopulation(place)) : undefined;
+}
+
+/** The name's words in both spellings, and its initials: "San Francisco" is also typed as "SF". */
+export function listLocalityWords(name: string): string[] {
+  const words = splitWords(name);
+  const initials = words.length > 1 ? [foldWord(words.map(word => word[0]).join(''))] : [];
+  return [...splitFoldedWords(name), ...words.map(transliterateWord), ...initials];
+}
+
+export function createLocalityFinder(places: ExtractPlace[]): LocalityFinder {
+  const areas = places.flatMap((place): (ExtractPlace & Area)[] => {
+    const radiusMeters = getRadiusMeters(place);
+    return radiusMeters ? [{ ...place, radiusMeters }] : [];
+  });
+  const towns = areas.filter(area => area.kind === 'town');
+  const neighbourhoods = areas.filter(area => area.kind === 'neighbourhood');
+  const localitiesByCell = new Map<string, Locality>();
+
+  function createLocality(position: Coordinates): Locality {
+    const town = findEnclosingArea(towns, position);
+    const names = [findEnclosingArea(neighbourhoods, position)?.name, town?.name].filter(name => name !== undefined);
+    // Area borders are estimates, so the name of every area in reach is accepted in a query.
+    const nearbyAreas = areas.filter(area => findEnclosingArea([area], position));
+    const words = nearbyAreas.flatMap(area => [area.name, ...area.alternativeNames]).flatMap(listLocalityWords);
+    return { label: names.join(', '), townName: town?.name ?? '', words: [...new Set(words)] };
+  }
+
+  return position => {
+    const cell = `${Math.round(position.lat * CELLS_PER_DEGREE)},${Math.round(position.lng * CELLS_PER_DEGREE)}`;
+    const locality = localitiesByCell.get(cell) ?? createLocality(position);
+    localitiesByCell.set(cell, locality);
+    return locality;
+  };
+}
