@@ -16,3 +16,4 @@ CREATE INDEX ON notifications (user_id, sequence_number);
 CREATE INDEX ON notifications (user_id) WHERE NOT is_read;
 CREATE INDEX ON notifications (listing_id) WHERE listing_id IS NOT NULL;
 CREATE INDEX ON notifications (pickup_point_id) WHERE pickup_point_id IS NOT NULL;
+CREATE INDEX ON notifications USING brin (created_at);

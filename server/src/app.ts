@@ -8,12 +8,10 @@ import type { AppContext } from './context';
 import { addAuthentication } from './http/authentication';
 import { sendError } from './http/errorHandler';
 import { RequestLogController } from './http/requestLog';
+import { HANDLER_TIMEOUT_MS, UPLOAD_TIMEOUT_MS } from './http/timeouts';
 import { addWebSocketSupport } from './http/webSocket';
 import { ApiError } from './infrastructure/apiError';
 import { registerRoutes } from './routes';
-
-// The time to receive a request, which allows for a photo on a slow mobile connection.
-const REQUEST_TIMEOUT_MS = 120_000;
 
 // HTTP clients label an empty body as JSON or as a form, and Fastify refuses both.
 function dropEmptyBodyType({ headers }: FastifyRequest): void {
@@ -27,7 +25,10 @@ export async function createApp(context: AppContext): Promise<FastifyInstance> {
     loggerInstance: context.logger as FastifyBaseLogger,
     logController: new RequestLogController(),
     genReqId: () => randomUUID(),
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    requestTimeout: UPLOAD_TIMEOUT_MS,
+    handlerTimeout: HANDLER_TIMEOUT_MS,
+    // During shutdown, a request on a connection that is already open is served.
+    return503OnClosing: false,
     bodyLimit: LIMITS.maxJsonBodyBytes,
     trustProxy: context.config.trustedProxies,
     frameworkErrors: sendError,

@@ -23,8 +23,8 @@ function toApiError(error: FastifyError): ApiError {
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new ApiError(CODE_BY_FRAMEWORK_STATUS[error.statusCode] ?? 'validation_failed', error.message);
   }
-  if (isTransientDatabaseError(error)) {
-    return new ApiError('service_unavailable', 'the database did not complete the request', {
+  if (error.code === 'FST_ERR_HANDLER_TIMEOUT' || isTransientDatabaseError(error)) {
+    return new ApiError('service_unavailable', 'the request timed out or lost the database', {
       retryAfterSec: UNAVAILABLE_RETRY_AFTER_SEC,
     });
   }

@@ -5,9 +5,12 @@ import { ApiError } from '../infrastructure/apiError';
 
 export const EVENTS_PATH = '/events';
 
+// closeTimeout bounds the wait for a client's closing frame, so that a silent client does not delay a shutdown.
+const SOCKET_OPTIONS = { maxPayload: LIMITS.maxSocketFrameBytes, closeTimeout: 2_000 };
+
 export async function addWebSocketSupport(app: FastifyInstance): Promise<void> {
   await app.register(websocket, {
-    options: { maxPayload: LIMITS.maxSocketFrameBytes },
+    options: SOCKET_OPTIONS,
     // ws has already started to close the socket, with the code that names the protocol error.
     errorHandler: (error, _socket, request) => request.log.info({ reason: error.message }, 'socket failed'),
   });

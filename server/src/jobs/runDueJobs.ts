@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { AppContext } from '../context';
-import { createTasks, TIMED_RULES } from './registry';
+import { createTasks, RETENTION_RULES, TIMED_RULES } from './registry';
 import { createRunnerOptions } from './runnerOptions';
 import { applyRules } from './timedRule';
 
@@ -21,7 +21,7 @@ async function getQueueState(context: AppContext): Promise<{ hasDueJob: boolean;
 
 /** Applies every timed rule at context.clock.now(), and resolves when no job is due or running in any worker. */
 export async function runDueJobs(context: AppContext): Promise<void> {
-  await applyRules(context, TIMED_RULES);
+  await applyRules(context, [...TIMED_RULES, ...RETENTION_RULES]);
   while (true) {
     const { hasDueJob, hasRunningJob } = await getQueueState(context);
     if (hasDueJob) {

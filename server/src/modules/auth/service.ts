@@ -3,6 +3,7 @@ import { LIMITS, type RequestCodeRequest, type VerifyCodeRequest, type VerifyCod
 import type { AppContext, Caller, RequestContext } from '../../context';
 import { ApiError } from '../../infrastructure/apiError';
 import type { Database } from '../../infrastructure/database';
+import { describeError } from '../../infrastructure/errorLog';
 import { publishMessages } from '../../infrastructure/publish';
 import { consumeRateLimit } from '../../infrastructure/rateLimit';
 import { addMinutes } from '../../infrastructure/time';
@@ -17,9 +18,8 @@ import {
   replaceSignInCode,
   upsertAccount,
 } from './repository';
-import { createSignInMail } from './signInMail';
+import { CODE_LIFETIME_MINUTES, createSignInMail } from './signInMail';
 
-const CODE_LIFETIME_MINUTES = 10;
 const MAX_CODE_ATTEMPT_COUNT = 5;
 const SESSION_LIFETIME_MINUTES = 90 * 24 * 60;
 
@@ -59,8 +59,7 @@ export async function sendSignInCode(
   try {
     await context.mailer.send(createSignInMail(email, code, language));
   } catch (error) {
-    // An SMTP error message can quote the recipient.
-    context.logger.error({ errorCode: (error as NodeJS.ErrnoException).code }, 'sign-in mail failed');
+    context.logger.error(describeError(error), 'sign-in mail failed');
     throw new ApiError('service_unavailable', 'the SMTP server did not accept the sign-in mail');
   }
 }

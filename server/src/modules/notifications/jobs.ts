@@ -1,9 +1,14 @@
 import type { NotificationKind, NotificationSettings } from '@porchplate/contract';
 import type { TaskList } from 'graphile-worker';
 import type { AppContext } from '../../context';
+import { addDays } from '../../infrastructure/time';
+import type { TimedRule } from '../../jobs/timedRule';
 import { DELIVERY_TASK_NAME } from './enqueue';
-import { findNotification, findRecipient } from './repository';
+import { deleteNotificationsBefore, findNotification, findRecipient } from './repository';
 import { toNotification } from './text';
+
+const RETENTION_DAYS = 90;
+const PURGE_BATCH_SIZE = 50_000;
 
 /** The "orders" setting governs every other kind. */
 const SETTING_BY_KIND: Partial<Record<NotificationKind, keyof NotificationSettings>> = {
@@ -26,3 +31,9 @@ async function deliverNotification(context: AppContext, notificationId: string):
 export function createNotificationTasks(context: AppContext): TaskList {
   return { [DELIVERY_TASK_NAME]: payload => deliverNotification(context, (payload as { id: string }).id) };
 }
+
+function purgeNotifications(context: AppContext): Promise<void> {
+  return deleteNotificationsBefore(context.database, addDays(context.clock.now(), -RETENTION_DAYS), PURGE_BATCH_SIZE);
+}
+
+export const notificationRetentionRules: TimedRule[] = [purgeNotifications];

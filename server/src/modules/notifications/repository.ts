@@ -118,3 +118,25 @@ export function findRecipient(database: Database, userId: string): Promise<Recip
     .where('suspendedAt', 'is', null)
     .executeTakeFirst();
 }
+
+/** Whether its user got a notification of the same kind and order in the periodMinutes before this one. */
+export async function hasRecentPredecessor(
+  database: Database,
+  notificationId: string,
+  periodMinutes: number,
+): Promise<boolean> {
+  const { rows } = await sql`
+    select from notifications as later join notifications as earlier using (user_id, order_id, kind)
+    where later.id = ${notificationId} and earlier.sequence_number < later.sequence_number
+      and earlier.created_at > later.created_at - make_interval(mins => ${periodMinutes})
+    limit 1
+  `.execute(database);
+  return rows.length > 0;
+}
+
+export async function deleteNotificationsBefore(database: Database, cutoff: Date, limit: number): Promise<void> {
+  await database
+    .deleteFrom('notifications')
+    .where('id', 'in', database.selectFrom('notifications').select('id').where('createdAt', '<', cutoff).limit(limit))
+    .execute();
+}

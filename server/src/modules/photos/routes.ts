@@ -3,6 +3,7 @@ import { getPhotoQuerySchema, idParamsSchema, LIMITS, photoSchema, uploadPhotoQu
 import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { findRequestCaller } from '../../http/authentication';
+import { UPLOAD_TIMEOUT_MS } from '../../http/timeouts';
 import { ApiError, createValidationError } from '../../infrastructure/apiError';
 import { createPhoto, readPhoto } from './service';
 
@@ -25,7 +26,11 @@ export const photoRoutes: FastifyPluginAsyncZod = async app => {
 
   app.post(
     '/photos',
-    { config: { access: 'session' }, schema: { querystring: uploadPhotoQuerySchema, response: { 201: photoSchema } } },
+    {
+      config: { access: 'session' },
+      handlerTimeout: UPLOAD_TIMEOUT_MS,
+      schema: { querystring: uploadPhotoQuerySchema, response: { 201: photoSchema } },
+    },
     async (request, reply) => {
       const photo = await createPhoto(request.context, request.query.purpose, await readUpload(request));
       return reply.status(201).send(photo);

@@ -53,7 +53,11 @@ export async function readPhoto(
       throw createNotFoundError('photo', photoId);
     }
   }
-  return { bytes: await context.photoStore.read(photoId, size), isPublic };
+  // A deletion removes the files before its transaction removes the row.
+  const bytes = await context.photoStore.read(photoId, size).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'ENOENT' ? createNotFoundError('photo', photoId) : error;
+  });
+  return { bytes, isPublic };
 }
 
 export async function assertOwnPhoto(
