@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './common';
-import { allergenDeclarationSchema, DIETARY_TAGS, dietaryTagSchema } from './dietary';
+import { allergenDeclarationSchema, dietaryTagListSchema } from './dietary';
 import { LIMITS } from './limits';
 import { currencySchema } from './money';
 import { visibleLocationSchema } from './pickupPoints';
@@ -16,7 +16,7 @@ export const listingSummarySchema = z.object({
   priceMinor: z.int(),
   currency: z.string(),
   allergens: allergenDeclarationSchema,
-  dietaryTags: z.array(dietaryTagSchema),
+  dietaryTags: dietaryTagListSchema,
   /** The badges include verified_location only while this listing's own point is verified. */
   chef: userSummarySchema,
   pickupLabel: z.string(),
@@ -55,7 +55,7 @@ export const createListingRequestSchema = z.object({
   windows: z.array(pickupWindowInputSchema).max(LIMITS.maxUpcomingWindowCount),
   photoId: idSchema.nullish(),
   allergens: allergenDeclarationSchema.optional(),
-  dietaryTags: z.array(dietaryTagSchema).max(DIETARY_TAGS.length).optional(),
+  dietaryTags: dietaryTagListSchema.optional(),
   orderCutoffMinutes: z.int().min(0).max(LIMITS.maxOrderCutoffMinutes).nullish(),
   preparationMinutes: z.int().min(1).max(LIMITS.maxPreparationMinutes).nullish(),
   maxQuantity: z.int().min(1).max(LIMITS.maxPortions).nullish(),

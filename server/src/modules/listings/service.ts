@@ -12,7 +12,8 @@ import type { Database } from '../../infrastructure/database';
 import { createPage, decodeCursor, timeCursorSchema } from '../../infrastructure/pagination';
 import { addMinutes } from '../../infrastructure/time';
 import { notifyFollowers } from '../chefs/followerUpdates';
-import { alertAddedAllergens, assertNoOpenOrders, lockOpenOrders, moveOpenOrders } from '../orders/openOrders';
+import { alertAddedAllergens, assertNoOpenOrders, moveOpenOrders } from '../orders/openOrders';
+import { IS_OPEN, lockOrders, orderExpression } from '../orders/repository';
 import { assertOwnPhoto } from '../photos/service';
 import { assertNotRevoked, lockOwnPickupPoint } from '../pickupPoints/service';
 import { assertChef } from '../users/service';
@@ -129,7 +130,7 @@ export function updateListing(
     await assertListingPhoto(transaction, userId, fields.photoId);
 
     // One statement locks the orders in id order. The effects below would each lock a different subset.
-    await lockOpenOrders(transaction, { listingId: id });
+    await lockOrders(transaction, orderExpression('listingId', '=', id).and(IS_OPEN));
     if (point && point.id !== stored.pickupPointId) {
       assertNotRevoked(point);
       await moveOpenOrders(transaction, { listingId: id }, point, now);
