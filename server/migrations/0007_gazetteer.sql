@@ -10,7 +10,7 @@ CREATE TABLE gazetteer_names (
   label text NOT NULL,
   area_label text NOT NULL,
   country_code text,
-  context_words text NOT NULL,
+  context_keys text NOT NULL,
   lat double precision NOT NULL,
   lng double precision NOT NULL,
   -- Set on one row of each neighbourhood and town.

@@ -26,6 +26,8 @@ export interface ExtractPlace extends Coordinates {
   placeType?: string;
   population?: number;
   isNotable: boolean;
+  /** Names that tell it from its namesakes: its street, and a station's transit network. */
+  qualifiers: string[];
 }
 
 /** What the gazetteer needs of an OpenStreetMap extract. */
@@ -80,6 +82,7 @@ function readPlace({ tags, points }: OsmFeature): ExtractPlace | undefined {
     placeType: tags.place,
     population: Number(tags.population) || undefined,
     isNotable: Boolean(tags.wikidata ?? tags.wikipedia),
+    qualifiers: ['addr:street', 'network', 'network:short'].flatMap(key => tags[key]?.split(';') ?? []),
   };
 }
 

@@ -1,11 +1,11 @@
 import type { GeocodeKind } from '@porchplate/contract';
-import { listCountryWords } from '../modules/geocoding/countries';
+import { listCountryKeys } from '../modules/geocoding/countries';
 import type { AddressRow, IntersectionRow } from '../modules/geocoding/tables';
 import { hasDigit } from '../modules/geocoding/words';
 import type { Extract, ExtractPlace } from './extract';
 import { clusterPoints, getBoundsCentre, getCentralPoint, groupBy } from './geometry';
 import { createLocalityFinder, getPopulation, getRadiusMeters, type LocalityFinder } from './localities';
-import { getTownWeight, type GazetteerEntry } from './nameRows';
+import { getTownWeight, listLocalityKeys, type GazetteerEntry } from './nameRows';
 import { createAddressRows, createIntersectionRows, createStreetEntry, groupStreets } from './streets';
 import { findNearestTown, type WorldTown } from './worldTowns';
 
@@ -19,6 +19,12 @@ export interface Gazetteer {
 type UnnumberedEntry = Omit<GazetteerEntry, 'id'>;
 
 const WEIGHTS: Partial<Record<GeocodeKind, number>> = { neighbourhood: 7, park: 5.8, station: 5.6, market: 5.6 };
+/** What people add to a name that lacks it, as in "Powell station". */
+const KIND_WORDS: Partial<Record<GeocodeKind, string[]>> = {
+  station: ['station', 'trainstation', 'metro', 'subway', 'estacion', 'bahnhof', 'gare'],
+  park: ['park', 'parque', 'parc'],
+  market: ['market', 'mercado', 'markt', 'marche'],
+};
 const POSTCODE_WEIGHT = 6;
 const LANDMARK_WEIGHT = 3.8;
 const MIN_TOWN_WEIGHT = 7;
@@ -45,14 +51,14 @@ function mergeDuplicatePlaces(places: ExtractPlace[]): ExtractPlace[] {
 
 function createPlaceEntry(place: ExtractPlace, findLocality: LocalityFinder): UnnumberedEntry {
   const { name, alternativeNames, kind, lat, lng } = place;
-  const { label, townName, words } = findLocality(place);
+  const { label, townName, contextKeys } = findLocality(place);
   return {
     kind,
     name,
     alternativeNames,
     weight: getPlaceWeight(place),
     areaLabel: kind === 'neighbourhood' ? townName : label,
-    contextWords: words,
+    contextKeys: [...contextKeys, ...(KIND_WORDS[kind] ?? []), ...place.qualifiers.flatMap(listLocalityKeys)],
     radiusMeters: getRadiusMeters(place),
     lat,
     lng,
@@ -72,23 +78,23 @@ function createPostcodeEntries({ addresses }: Extract, findLocality: LocalityFin
         other.length > largest.length ? other : largest,
       );
       const { lat, lng } = getCentralPoint(cluster);
-      const { label, words } = findLocality({ lat, lng });
-      const entry = { name: postcode, alternativeNames: [], areaLabel: label, contextWords: words, lat, lng };
+      const { label, contextKeys } = findLocality({ lat, lng });
+      const entry = { name: postcode, alternativeNames: [], areaLabel: label, contextKeys, lat, lng };
       return { ...entry, kind: 'postcode', weight: POSTCODE_WEIGHT };
     });
 }
 
 /** Stands in for the town of an extract that is cut so tightly that it lacks the town's own node. */
 function toPlace({ name, population, lat, lng }: WorldTown): ExtractPlace {
-  return { name, alternativeNames: [], kind: 'town', population, isNotable: false, lat, lng };
+  return { name, alternativeNames: [], kind: 'town', population, isNotable: false, qualifiers: [], lat, lng };
 }
 
-export function buildGazetteer(extract: Extract, countryCode: string, worldTowns: WorldTown[]): Gazetteer {
+export async function buildGazetteer(extract: Extract, countryCode: string): Promise<Gazetteer> {
   const places = mergeDuplicatePlaces(extract.places);
-  const nearestTown = findNearestTown(worldTowns, getBoundsCentre(extract.bounds), countryCode);
+  const nearestTown = await findNearestTown(getBoundsCentre(extract.bounds), countryCode);
   const hasTown = places.some(place => place.kind === 'town');
   const findLocality = createLocalityFinder(hasTown || !nearestTown ? places : [...places, toPlace(nearestTown)]);
-  const regionWords = [...(nearestTown?.contextWords ?? []), ...listCountryWords(countryCode)];
+  const regionKeys = [...(nearestTown?.contextKeys ?? []), ...listCountryKeys(countryCode)];
 
   const streets = groupStreets(extract);
   const otherEntries = [
@@ -103,7 +109,7 @@ export function buildGazetteer(extract: Extract, countryCode: string, worldTowns
     entries: entries.map(entry => ({
       ...entry,
       ...(entry.kind === 'town' && { areaLabel: nearestTown?.areaLabel ?? '', countryCode }),
-      contextWords: [...new Set([...entry.contextWords, ...regionWords])],
+      contextKeys: [...new Set([...entry.contextKeys, ...regionKeys])],
     })),
     addresses: streets.flatMap(street => createAddressRows(street, countryCode, findLocality)),
     intersections: createIntersectionRows(streets, findLocality),

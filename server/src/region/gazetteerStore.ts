@@ -17,7 +17,7 @@ export async function writeGazetteerFile(buildDirectory: string, gazetteer: Gaze
   await writeFile(path.join(buildDirectory, GAZETTEER_FILE_NAME), await promisify(gzip)(JSON.stringify(gazetteer)));
 }
 
-async function readGazetteerFile(buildDirectory: string): Promise<Gazetteer> {
+export async function readGazetteerFile(buildDirectory: string): Promise<Gazetteer> {
   const content = await promisify(gunzip)(await readFile(path.join(buildDirectory, GAZETTEER_FILE_NAME)));
   return JSON.parse(content.toString());
 }
@@ -71,28 +71,23 @@ async function replaceEntries(client: pg.Client, source: GazetteerSource, entrie
   await client.query('analyze gazetteer_names, gazetteer_words');
 }
 
-/** Replaces the region's rows in one transaction. Searches see the previous region until it commits. */
-export async function loadGazetteerFile(client: pg.Client, buildDirectory: string): Promise<void> {
-  const { entries, addresses, intersections } = await readGazetteerFile(buildDirectory);
-  await client.query('begin');
-  await replaceEntries(client, 'region', entries);
+/** Call it in a transaction, so that searches see the previous region until the commit. */
+export async function replaceRegionRows(client: pg.Client, gazetteer: Gazetteer): Promise<void> {
+  await replaceEntries(client, 'region', gazetteer.entries);
   await client.query('delete from gazetteer_addresses; delete from gazetteer_intersections');
-  await insertRows(client, 'gazetteer_addresses', addresses);
-  await insertRows(client, 'gazetteer_intersections', intersections);
+  await insertRows(client, 'gazetteer_addresses', gazetteer.addresses);
+  await insertRows(client, 'gazetteer_intersections', gazetteer.intersections);
   await client.query('analyze gazetteer_addresses, gazetteer_intersections');
-  await client.query('commit');
-}
-
-export async function loadWorldTowns(client: pg.Client): Promise<void> {
-  const { rowCount } = await client.query(`select from gazetteer_names where source = 'world' limit 1`);
-  if (rowCount === 0) {
-    await client.query('begin');
-    await replaceEntries(client, 'world', await readWorldTowns());
-    await client.query('commit');
-  }
 }
 
 /** Loads the world's towns unless the database has them. Call it from a command, not from a serving process. */
 export function importWorldTowns(databaseUrl: string): Promise<void> {
-  return withGazetteerLock(databaseUrl, loadWorldTowns);
+  return withGazetteerLock(databaseUrl, async client => {
+    const { rowCount } = await client.query(`select from gazetteer_names where source = 'world' limit 1`);
+    if (rowCount === 0) {
+      await client.query('begin');
+      await replaceEntries(client, 'world', await readWorldTowns());
+      await client.query('commit');
+    }
+  });
 }

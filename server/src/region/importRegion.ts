@@ -1,17 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import lookUpTimeZone from '@photostructure/tz-lookup';
+import type pg from 'pg';
 import { getCountryName } from '../modules/geocoding/countries';
 import { writeDefaultDriveTimeFactors } from '../modules/routing/driveTimeFactors';
 import { readExtract } from './extract';
 import { buildGazetteer } from './gazetteer';
-import { loadGazetteerFile, loadWorldTowns, withGazetteerLock, writeGazetteerFile } from './gazetteerStore';
-import { getBoundsCentre } from './geometry';
+import {
+  importWorldTowns,
+  readGazetteerFile,
+  replaceRegionRows,
+  withGazetteerLock,
+  writeGazetteerFile,
+} from './gazetteerStore';
+import { getBoundsCentre, type Bounds } from './geometry';
 import { getBuildDirectory, getBuildsDirectory, readManifest, writeManifest, type RegionManifest } from './manifest';
 import { RegionError } from './regionError';
 import { buildRoadTiles } from './roadTiles';
 import { loadValhalla } from './valhalla';
-import { readWorldTowns } from './worldTowns';
 
 interface RegionTarget {
   regionDirectory: string;
@@ -26,6 +32,8 @@ interface ImportRegionOptions extends RegionTarget {
   onProgress?: (message: string) => void;
 }
 
+type BuildOptions = Required<ImportRegionOptions>;
+
 const BUILD_ID_PATTERN = /^[\da-f-]{36}$/;
 
 function parseCountryCode(text: string): string {
@@ -37,58 +45,77 @@ function parseCountryCode(text: string): string {
   return countryCode;
 }
 
-/** Writes the road tiles and the gazetteer file into a new build, which nothing serves yet. */
-async function createBuild(options: Required<ImportRegionOptions>): Promise<RegionManifest> {
-  const { pbfPath, countryCode, regionDirectory, onProgress } = options;
+async function importGazetteer(client: pg.Client, buildDirectory: string, options: BuildOptions): Promise<Bounds> {
+  const { pbfPath, countryCode, onProgress } = options;
   onProgress(`Reading ${pbfPath}`);
   const extract = await readExtract(pbfPath);
-  const { bounds } = extract;
+  const gazetteer = await buildGazetteer(extract, countryCode);
+  onProgress(`Indexing ${gazetteer.entries.length} names and ${gazetteer.addresses.length} addresses`);
+  await Promise.all([writeGazetteerFile(buildDirectory, gazetteer), replaceRegionRows(client, gazetteer)]);
+  return extract.bounds;
+}
 
+/** Builds the road tiles and the gazetteer side by side, in a new directory and in the client's open transaction. */
+async function createBuild(client: pg.Client, options: BuildOptions): Promise<RegionManifest> {
+  const { pbfPath, countryCode, regionDirectory, onProgress } = options;
   const buildId = randomUUID();
   const buildDirectory = getBuildDirectory(regionDirectory, buildId);
-  await mkdir(buildDirectory, { recursive: true });
-
-  const gazetteer = buildGazetteer(extract, countryCode, await readWorldTowns());
-  onProgress(`Found ${gazetteer.entries.length} names and ${gazetteer.addresses.length} addresses`);
-  await writeGazetteerFile(buildDirectory, gazetteer);
+  await mkdir(buildDirectory);
 
   const hasRoadTiles = (await loadValhalla()) !== undefined;
-  if (hasRoadTiles) {
-    onProgress('Building the road tiles');
-    await buildRoadTiles({ pbfPath, buildDirectory, bounds, countryCode });
-  } else {
-    onProgress(`Skipping the road tiles: Valhalla does not load on ${process.platform} ${process.arch}`);
+  onProgress(
+    hasRoadTiles
+      ? 'Building the road tiles'
+      : `Skipping the road tiles: Valhalla does not load on ${process.platform} ${process.arch}`,
+  );
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  const tileBuild = hasRoadTiles ? buildRoadTiles({ pbfPath, buildDirectory, countryCode, signal }) : undefined;
+  const tileBuildEnd = Promise.allSettled([tileBuild]);
+  try {
+    // A damaged extract fails both steps, and this one has the clearer message.
+    const bounds = await importGazetteer(client, buildDirectory, options);
+    await tileBuild;
+    const centre = getBoundsCentre(bounds);
+    return { buildId, countryCode, timeZone: lookUpTimeZone(centre.lat, centre.lng), bounds, hasRoadTiles };
+  } finally {
+    abortController.abort();
+    await tileBuildEnd;
   }
-  const centre = getBoundsCentre(bounds);
-  return { buildId, countryCode, timeZone: lookUpTimeZone(centre.lat, centre.lng), bounds, hasRoadTiles };
 }
 
 async function removeUnusedBuilds(regionDirectory: string): Promise<void> {
   const manifest = await readManifest(regionDirectory);
   const buildIds = await readdir(getBuildsDirectory(regionDirectory));
   for (const buildId of buildIds.filter(id => BUILD_ID_PATTERN.test(id) && id !== manifest?.buildId)) {
-    await rm(getBuildDirectory(regionDirectory, buildId), { recursive: true });
+    await rm(getBuildDirectory(regionDirectory, buildId), { recursive: true, maxRetries: 3 });
   }
 }
 
-/** Replaces the region. The previous one stays in service until the last step, and so after any failure. */
-export async function importRegion({ onProgress = () => {}, ...options }: ImportRegionOptions): Promise<void> {
+/** The previous region stays in service until the last step, and so after any failure. */
+export async function replaceRegion({ onProgress = () => {}, ...options }: ImportRegionOptions): Promise<void> {
   const { regionDirectory, databaseUrl } = options;
   const countryCode = parseCountryCode(options.countryCode);
   await mkdir(getBuildsDirectory(regionDirectory), { recursive: true });
 
   await withGazetteerLock(databaseUrl, async client => {
     try {
-      const manifest = await createBuild({ ...options, countryCode, onProgress });
+      await client.query('begin');
+      const manifest = await createBuild(client, { ...options, countryCode, onProgress });
       await writeDefaultDriveTimeFactors(regionDirectory);
-      onProgress('Loading the gazetteer into the database');
-      await loadWorldTowns(client);
-      await loadGazetteerFile(client, getBuildDirectory(regionDirectory, manifest.buildId));
+      await client.query('commit');
       await writeManifest(regionDirectory, manifest);
     } finally {
       await removeUnusedBuilds(regionDirectory);
     }
   });
+}
+
+/** Replaces the region, and adds the world's towns to a database that lacks them. */
+export async function importRegion(options: ImportRegionOptions): Promise<void> {
+  await replaceRegion(options);
+  options.onProgress?.("Checking the world's towns");
+  await importWorldTowns(options.databaseUrl);
 }
 
 /** Loads a region directory that was built earlier, or on another machine, into the database. */
@@ -98,7 +125,9 @@ export async function loadRegion({ regionDirectory, databaseUrl }: RegionTarget)
     if (!manifest) {
       throw new RegionError(`${regionDirectory} holds no imported region`);
     }
-    await loadWorldTowns(client);
-    await loadGazetteerFile(client, getBuildDirectory(regionDirectory, manifest.buildId));
+    await client.query('begin');
+    await replaceRegionRows(client, await readGazetteerFile(getBuildDirectory(regionDirectory, manifest.buildId)));
+    await client.query('commit');
   });
+  await importWorldTowns(databaseUrl);
 }

@@ -1,14 +1,13 @@
 import type { Coordinates } from '@porchplate/contract';
 import { findEnclosingArea, type Area } from '../modules/geocoding/areas';
-import { foldWord, splitFoldedWords, splitWords, transliterateWord } from '../modules/geocoding/words';
 import type { ExtractPlace } from './extract';
-import { getTownRadiusMeters } from './nameRows';
+import { getTownRadiusMeters, listLocalityKeys } from './nameRows';
 
 export interface Locality {
   /** Such as "Mission District, San Francisco". */
   label: string;
   townName: string;
-  words: string[];
+  contextKeys: string[];
 }
 
 export type LocalityFinder = (position: Coordinates) => Locality;
@@ -32,33 +31,29 @@ export function getRadiusMeters(place: ExtractPlace): number | undefined {
   return place.kind === 'town' ? getTownRadiusMeters(getPopulation(place)) : undefined;
 }
 
-/** The name's words in both spellings, and its initials: "San Francisco" is also typed as "SF". */
-export function listLocalityWords(name: string): string[] {
-  const words = splitWords(name);
-  const initials = words.length > 1 ? [foldWord(words.map(word => word[0]).join(''))] : [];
-  return [...splitFoldedWords(name), ...words.map(transliterateWord), ...initials];
-}
-
 export function createLocalityFinder(places: ExtractPlace[]): LocalityFinder {
-  const areas = places.flatMap((place): (ExtractPlace & Area)[] => {
+  const areas = places.flatMap((place): (ExtractPlace & Area & { keys: string[] })[] => {
     const radiusMeters = getRadiusMeters(place);
-    return radiusMeters ? [{ ...place, radiusMeters }] : [];
+    return radiusMeters
+      ? [{ ...place, radiusMeters, keys: [place.name, ...place.alternativeNames].flatMap(listLocalityKeys) }]
+      : [];
   });
   const towns = areas.filter(area => area.kind === 'town');
   const neighbourhoods = areas.filter(area => area.kind === 'neighbourhood');
-  const localitiesByCell = new Map<string, Locality>();
+  const localitiesByCell = new Map<number, Locality>();
 
   function createLocality(position: Coordinates): Locality {
     const town = findEnclosingArea(towns, position);
     const names = [findEnclosingArea(neighbourhoods, position)?.name, town?.name].filter(name => name !== undefined);
     // Area borders are estimates, so the name of every area in reach is accepted in a query.
     const nearbyAreas = areas.filter(area => findEnclosingArea([area], position));
-    const words = nearbyAreas.flatMap(area => [area.name, ...area.alternativeNames]).flatMap(listLocalityWords);
-    return { label: names.join(', '), townName: town?.name ?? '', words: [...new Set(words)] };
+    const contextKeys = [...new Set(nearbyAreas.flatMap(area => area.keys))];
+    return { label: names.join(', '), townName: town?.name ?? '', contextKeys };
   }
 
   return position => {
-    const cell = `${Math.round(position.lat * CELLS_PER_DEGREE)},${Math.round(position.lng * CELLS_PER_DEGREE)}`;
+    const [row, column] = [Math.round(position.lat * CELLS_PER_DEGREE), Math.round(position.lng * CELLS_PER_DEGREE)];
+    const cell = row * 360 * CELLS_PER_DEGREE + column;
     const locality = localitiesByCell.get(cell) ?? createLocality(position);
     localitiesByCell.set(cell, locality);
     return locality;

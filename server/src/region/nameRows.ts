@@ -13,7 +13,8 @@ export interface GazetteerEntry extends Coordinates {
   weight: number;
   areaLabel: string;
   countryCode?: string;
-  contextWords: string[];
+  /** Search keys of what may follow the name in a query. */
+  contextKeys: string[];
   radiusMeters?: number;
 }
 
@@ -23,7 +24,7 @@ const PARTIAL_NAME_PENALTY = 1.6;
 const MAX_PARTIAL_NAME_COUNT = 4;
 
 export function getTownWeight(population: number): number {
-  return 1.5 * Math.log10(Math.max(population, 1_000)) - 2.5;
+  return 1.5 * Math.log10(Math.max(population, 1_000)) - 2.3;
 }
 
 /** The radius of a town of typical density: 1.9 km for 1,000 people and 13.5 km for a million. */
@@ -37,8 +38,8 @@ function listSpellings(name: string): string[][] {
   const expandedWords = foldedWords.map(
     (word, index) => (index < words.length - 1 && TITLE_EXPANSIONS.get(word)?.[0]) || word,
   );
-  const spellings = [foldedWords, words.map(transliterateWord), expandedWords];
-  return [...new Map(spellings.map(spelling => [spelling.join(' '), spelling])).values()];
+  const isPlain = words.every((word, index) => word === expandedWords[index]);
+  return isPlain ? [words] : [foldedWords, words.map(transliterateWord), expandedWords];
 }
 
 /** The parts of a name that people type for the whole, each with its penalty. */
@@ -82,7 +83,7 @@ function listPenaltiesBySearchKey(entry: GazetteerEntry, source: GazetteerSource
 }
 
 export function createNameRows(entry: GazetteerEntry, source: GazetteerSource): NameRow[] {
-  const contextWords = entry.contextWords.join(' ');
+  const contextKeys = entry.contextKeys.join(',');
   return [...listPenaltiesBySearchKey(entry, source)].map(([searchKey, penalty], index) => ({
     source,
     searchKey,
@@ -92,7 +93,7 @@ export function createNameRows(entry: GazetteerEntry, source: GazetteerSource): 
     label: entry.name,
     areaLabel: entry.areaLabel,
     countryCode: entry.countryCode ?? null,
-    contextWords,
+    contextKeys,
     lat: entry.lat,
     lng: entry.lng,
     radiusMeters: (index === 0 && entry.radiusMeters) || null,
@@ -100,6 +101,16 @@ export function createNameRows(entry: GazetteerEntry, source: GazetteerSource): 
 }
 
 /** The words to which a misspelling may be corrected. */
-export function listEntryWords({ name, alternativeNames, contextWords }: GazetteerEntry): string[] {
-  return [...[name, ...alternativeNames].flatMap(listSpellings).flat(), ...contextWords];
+export function listEntryWords({ name, alternativeNames }: GazetteerEntry): string[] {
+  return [name, ...alternativeNames].flatMap(listSpellings).flat();
+}
+
+/** The keys of a name that is typed after another one, such as the town after a street. */
+export function listLocalityKeys(name: string): string[] {
+  return listSpellings(name).flatMap(words => {
+    const initials = words.length > 1 ? [words.map(word => word[0]).join('')] : [];
+    return [joinSearchKey(words), joinSearchKey(words.filter(word => !GENERIC_WORDS.has(word))), ...initials].filter(
+      Boolean,
+    );
+  });
 }

@@ -6,7 +6,6 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import escapeHtml from 'escape-html';
 import { getCountryName } from '../modules/geocoding/countries';
-import type { Bounds } from './geometry';
 import { RegionError } from './regionError';
 import { createValhallaConfig } from './valhalla';
 
@@ -14,7 +13,6 @@ const runProgram = promisify(execFile);
 
 /** Each thread of the tile build holds its own copy of a tile. */
 const MAX_THREAD_COUNT = 4;
-const BOUNDARY_MARGIN_DEGREES = 1;
 
 /** Valhalla takes the driving side from the country's name. These left-hand countries have another name in Intl. */
 // prettier-ignore
@@ -25,17 +23,13 @@ const VALHALLA_COUNTRY_NAMES: Partial<Record<string, string>> = {
   VC: 'Saint Vincent and the Grenadines', VI: 'United States Virgin Islands',
 };
 
-/** A city extract lacks its country's border, and without one Valhalla assumes left-hand traffic. */
-function createBoundaryXml(bounds: Bounds, countryCode: string): string {
-  const south = Math.max(bounds.south - BOUNDARY_MARGIN_DEGREES, -90);
-  const north = Math.min(bounds.north + BOUNDARY_MARGIN_DEGREES, 90);
-  const west = Math.max(bounds.west - BOUNDARY_MARGIN_DEGREES, -180);
-  const east = Math.min(bounds.east + BOUNDARY_MARGIN_DEGREES, 180);
+/** A city extract lacks its country's border, without which Valhalla assumes left-hand traffic. This one holds it all. */
+function createBoundaryXml(countryCode: string): string {
   const countryName = VALHALLA_COUNTRY_NAMES[countryCode] ?? getCountryName(countryCode, 'en');
   // The name tag holds the code, because Valhalla drops a level 2 boundary that is named "France".
   return `<osm version="0.6">
-    <node id="1" lat="${south}" lon="${west}"/><node id="2" lat="${south}" lon="${east}"/>
-    <node id="3" lat="${north}" lon="${east}"/><node id="4" lat="${north}" lon="${west}"/>
+    <node id="1" lat="-89" lon="-180"/><node id="2" lat="-89" lon="180"/>
+    <node id="3" lat="89" lon="180"/><node id="4" lat="89" lon="-180"/>
     <way id="1"><nd ref="1"/><nd ref="2"/><nd ref="3"/><nd ref="4"/><nd ref="1"/></way>
     <relation id="1">
       <member type="way" ref="1" role="outer"/>
@@ -57,20 +51,22 @@ async function getToolDirectory(): Promise<string> {
 interface RoadTileOptions {
   pbfPath: string;
   buildDirectory: string;
-  bounds: Bounds;
   countryCode: string;
+  signal: AbortSignal;
 }
 
-export async function buildRoadTiles({ pbfPath, buildDirectory, bounds, countryCode }: RoadTileOptions): Promise<void> {
+export async function buildRoadTiles({ pbfPath, buildDirectory, countryCode, signal }: RoadTileOptions): Promise<void> {
   const toolDirectory = await getToolDirectory();
   const boundaryPath = path.join(buildDirectory, 'boundary.osm');
-  await writeFile(boundaryPath, createBoundaryXml(bounds, countryCode));
+  await writeFile(boundaryPath, createBoundaryXml(countryCode));
 
   async function runTool(toolName: string, ...toolArguments: string[]): Promise<void> {
     const configArguments = ['--inline-config', JSON.stringify(createValhallaConfig(buildDirectory))];
-    await runProgram(path.join(toolDirectory, toolName), [...configArguments, ...toolArguments]).catch(error => {
-      throw new RegionError(`${toolName} failed (${error.signal ?? error.code}): ${error.stderr}`.trim());
-    });
+    await runProgram(path.join(toolDirectory, toolName), [...configArguments, ...toolArguments], { signal }).catch(
+      error => {
+        throw new RegionError(`${toolName} failed (${error.signal ?? error.code}): ${error.stderr}`.trim());
+      },
+    );
   }
 
   await runTool('valhalla_build_admins', boundaryPath);

@@ -1,10 +1,11 @@
 import type { Coordinates } from '@porchplate/contract';
 import type { AddressRow, IntersectionRow } from '../modules/geocoding/tables';
+import { EXPANSIONS, GENERIC_WORDS } from '../modules/geocoding/vocabulary';
 import { joinSearchKey, parseNumericPart, splitFoldedWords } from '../modules/geocoding/words';
 import type { Extract, ExtractAddress, ExtractRoad } from './extract';
 import { clusterPoints, getCentralPoint, groupBy } from './geometry';
-import { listLocalityWords, type LocalityFinder } from './localities';
-import type { GazetteerEntry } from './nameRows';
+import type { LocalityFinder } from './localities';
+import { listLocalityKeys, type GazetteerEntry } from './nameRows';
 
 /** The roads and addresses of one name that lie together. */
 export interface Street {
@@ -22,11 +23,26 @@ const MAX_EXPANDED_RANGE = 20;
 
 const MAJOR_HIGHWAYS = /^(trunk|primary|secondary|tertiary)$/;
 const MINOR_HIGHWAYS = /^(footway|path|steps|cycleway|track|bridleway|service|motorway.*)$/;
-const STREET_WEIGHTS = { major: 6.3, ordinary: 6, minor: 5 };
+const STREET_WEIGHTS = { major: 6.3, ordinary: 6, minor: 4.6 };
+const MIN_ORDINARY_ADDRESS_COUNT = 10;
 
 const NUMBER_FIRST_COUNTRIES = new Set(
   'AU CA DZ FR GB HK IE IN KE LK LU MA MY NG NZ PH PK SG TH TN US VN ZA'.split(' '),
 );
+
+/** Equal for "Valencia St" and "Valencia Street", which both occur in map data. */
+function createStreetKey(name: string): string {
+  return joinSearchKey(splitFoldedWords(name).map(word => EXPANSIONS.get(word)?.find(isGenericWord) ?? word));
+}
+
+function isGenericWord(word: string): boolean {
+  return GENERIC_WORDS.has(word);
+}
+
+function findCommonestName(members: { name: string }[]): string {
+  const groups = [...groupBy(members, member => member.name)];
+  return groups.reduce((commonest, group) => (group[1].length > commonest[1].length ? group : commonest))[0];
+}
 
 export function groupStreets({ roads, addresses }: Extract): Street[] {
   const members: (Coordinates & { name: string; road?: ExtractRoad; address?: ExtractAddress })[] = [
@@ -34,7 +50,7 @@ export function groupStreets({ roads, addresses }: Extract): Street[] {
     ...addresses.map(address => ({ lat: address.lat, lng: address.lng, name: address.street, address })),
   ];
   const membersByName = groupBy(members, member => member.name);
-  const namesByKey = groupBy(membersByName.keys(), name => joinSearchKey(splitFoldedWords(name)));
+  const namesByKey = groupBy(membersByName.keys(), createStreetKey);
 
   return [...namesByKey.values()]
     .flatMap(names =>
@@ -48,7 +64,7 @@ export function groupStreets({ roads, addresses }: Extract): Street[] {
       const points = roadMembers.length > 0 ? roadMembers : cluster;
       return {
         id: index,
-        name: getCentralPoint(points).name,
+        name: findCommonestName(points),
         roads: [...new Set(cluster.flatMap(member => member.road ?? []))],
         addresses: cluster.flatMap(member => member.address ?? []),
         points,
@@ -60,7 +76,8 @@ function getStreetWeight({ roads, addresses }: Street): number {
   if (roads.some(road => MAJOR_HIGHWAYS.test(road.highway))) {
     return STREET_WEIGHTS.major;
   }
-  const isMinor = addresses.length < 2 && roads.every(road => MINOR_HIGHWAYS.test(road.highway));
+  const isMinor =
+    addresses.length < MIN_ORDINARY_ADDRESS_COUNT && roads.every(road => MINOR_HIGHWAYS.test(road.highway));
   return isMinor ? STREET_WEIGHTS.minor : STREET_WEIGHTS.ordinary;
 }
 
@@ -68,9 +85,9 @@ export function createStreetEntry(street: Street, findLocality: LocalityFinder):
   const { lat, lng } = getCentralPoint(street.points);
   const localities = new Set([...street.points, ...street.addresses].map(findLocality));
   const postalNames = new Set(street.addresses.flatMap(({ city, postcode }) => [city, postcode]));
-  const contextWords = [
-    ...[...localities].flatMap(locality => locality.words),
-    ...[...postalNames].flatMap(listLocalityWords),
+  const contextKeys = [
+    ...[...localities].flatMap(locality => locality.contextKeys),
+    ...[...postalNames].flatMap(listLocalityKeys),
   ];
   return {
     id: street.id,
@@ -79,7 +96,7 @@ export function createStreetEntry(street: Street, findLocality: LocalityFinder):
     alternativeNames: [...new Set(street.roads.flatMap(road => road.alternativeNames))],
     weight: getStreetWeight(street),
     areaLabel: findLocality({ lat, lng }).label,
-    contextWords,
+    contextKeys,
     lat,
     lng,
   };

@@ -1,6 +1,7 @@
 import type { GeocodeResult } from '@porchplate/contract';
 import type { Database } from '../../infrastructure/database';
-import { countKnownTokens, hasOnlyPostcodeBefore, isContextOf, listContextWords, type NameMatch } from './nameMatches';
+import { hasOnlyPostcodeBefore, type NameMatch } from './nameMatches';
+import { isCodeToken, isContextOf, listContextKeys } from './queryContext';
 import { isHouseNumberToken, type QueryToken } from './queryParser';
 import { findIntersections, findNearestHouseNumbers } from './repository';
 import type { AddressRow } from './tables';
@@ -25,7 +26,7 @@ const ADDRESS_BONUS = 4;
 const INTERSECTION_BONUS = 2;
 const EXACT_HOUSE_NUMBER_BONUS = 0.2;
 const LOCALITY_TOKEN_BONUS = 0.1;
-/** For each token that is read as context, so that "Golden Gate Park" is the park and not a street near it. */
+/** For each token that is read as context, so that the longest name that the query spells wins. */
 const TRAILING_TOKEN_PENALTY = 0.6;
 const UNKNOWN_NUMBER_PENALTY = 1.5;
 
@@ -37,7 +38,9 @@ export function listEntryCandidates(tokens: QueryToken[], matches: NameMatch[]):
     if (!isStartValid || !isContextOf(entry, trailingTokens)) {
       return [];
     }
-    const unknownTokens = trailingTokens.filter(token => countKnownTokens([token], listContextWords(entry)) === 0);
+    const unknownTokens = trailingTokens.filter(
+      token => isCodeToken(token) && !listContextKeys(entry).includes(token.text),
+    );
     const unknownCount = startIndex + unknownTokens.length;
     // A bare number is a name only if nothing else is typed: "24 94110" is not 24th Street.
     if (unknownCount > 0 && tokens.slice(startIndex, endIndex).every(token => /^\d+$/.test(token.text))) {
@@ -65,14 +68,15 @@ function readAddress(tokens: QueryToken[], street: NameMatch): AddressReading | 
     : undefined;
 }
 
-function createAddressCandidate(reading: AddressReading, addresses: AddressRow[]): Candidate | undefined {
+function createAddressCandidate(reading: AddressReading, addresses: AddressRow[]): Candidate {
   const { street, houseNumber, numericPart, trailingTokens } = reading;
   const score = street.score - TRAILING_TOKEN_PENALTY * trailingTokens.length;
   const [address] = addresses
     .filter(row => row.numericPart === numericPart)
     .map((row): Candidate => {
       const isExact = splitFoldedWords(row.houseNumber).join('') === houseNumber;
-      const localityCount = countKnownTokens(trailingTokens, splitFoldedWords(`${row.areaLabel} ${row.postcode}`));
+      const localityWords = splitFoldedWords(`${row.areaLabel} ${row.postcode}`);
+      const localityCount = trailingTokens.filter(token => localityWords.includes(token.text)).length;
       const bonus = ADDRESS_BONUS + (isExact ? EXACT_HOUSE_NUMBER_BONUS : 0) + LOCALITY_TOKEN_BONUS * localityCount;
       return { ...row, kind: 'address', score: score + bonus };
     })
@@ -82,11 +86,8 @@ function createAddressCandidate(reading: AddressReading, addresses: AddressRow[]
   }
   // An unknown number gives the street, not an invented address, at the nearest known number if there is one.
   const [nearestAddress] = addresses;
-  const isNumberFirst = street.startIndex > 0;
-  if (nearestAddress) {
-    return { ...nearestAddress, kind: 'street', label: street.entry.label, score };
-  }
-  return isNumberFirst ? { ...street.entry, score: score - UNKNOWN_NUMBER_PENALTY } : undefined;
+  const { areaLabel, lat, lng } = nearestAddress ?? street.entry;
+  return { kind: 'street', label: street.entry.label, areaLabel, lat, lng, score: score - UNKNOWN_NUMBER_PENALTY };
 }
 
 export async function findAddressCandidates(
@@ -100,12 +101,11 @@ export async function findAddressCandidates(
   }
   const requests = readings.map(({ street, numericPart }) => ({ streetId: street.entry.entryId, numericPart }));
   const addresses = await findNearestHouseNumbers(database, requests);
-  return readings.flatMap(
-    (reading, index) =>
-      createAddressCandidate(
-        reading,
-        addresses.filter(address => address.requestIndex === index),
-      ) ?? [],
+  return readings.map((reading, index) =>
+    createAddressCandidate(
+      reading,
+      addresses.filter(address => address.requestIndex === index),
+    ),
   );
 }
 

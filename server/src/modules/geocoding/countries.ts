@@ -1,14 +1,14 @@
 import { LANGUAGES, type Language } from '@porchplate/contract';
-import { splitFoldedWords } from './words';
+import { createSearchKey } from './words';
 
-const COUNTRY_ALIASES: Partial<Record<string, string>> = {
-  US: 'USA of America EEUU',
-  GB: 'UK England Scotland Wales Northern Ireland',
+const COUNTRY_ALIASES: Partial<Record<string, string[]>> = {
+  US: ['USA', 'United States of America', 'EE. UU.'],
+  GB: ['UK', 'England', 'Scotland', 'Wales', 'Northern Ireland'],
 };
 
 // Both caches hold at most one item for each language or country.
 const displayNamesByLanguage = new Map<string, Intl.DisplayNames>();
-const wordsByCountryCode = new Map<string, string[]>();
+const keysByCountryCode = new Map<string, string[]>();
 
 function getDisplayNames(language: string): Intl.DisplayNames {
   const displayNames = displayNamesByLanguage.get(language) ?? new Intl.DisplayNames(language, { type: 'region' });
@@ -21,15 +21,15 @@ export function getCountryName(countryCode: string, language: Language): string 
   return getDisplayNames(language).of(countryCode) ?? countryCode;
 }
 
-/** The words of the country's code and of its name in the app's languages and in its own. */
-export function listCountryWords(countryCode: string): string[] {
-  const cachedWords = wordsByCountryCode.get(countryCode);
-  if (cachedWords) {
-    return cachedWords;
+/** The search keys of the country's code and of its name in the app's languages and in its own. */
+export function listCountryKeys(countryCode: string): string[] {
+  const cachedKeys = keysByCountryCode.get(countryCode);
+  if (cachedKeys) {
+    return cachedKeys;
   }
   const localLanguage = new Intl.Locale('und', { region: countryCode }).maximize().language;
-  const names = [...LANGUAGES, localLanguage].map(language => getDisplayNames(language).of(countryCode));
-  const words = splitFoldedWords([countryCode, ...names, COUNTRY_ALIASES[countryCode]].join(' '));
-  wordsByCountryCode.set(countryCode, words);
-  return words;
+  const names = [...LANGUAGES, localLanguage].map(language => getDisplayNames(language).of(countryCode) ?? countryCode);
+  const keys = [countryCode, ...names, ...(COUNTRY_ALIASES[countryCode] ?? [])].map(createSearchKey);
+  keysByCountryCode.set(countryCode, keys);
+  return keys;
 }

@@ -1,10 +1,8 @@
 import type { Coordinates } from '@porchplate/contract';
 import type { Database } from '../../infrastructure/database';
-import { listCountryWords } from './countries';
 import { listPhrases, type Phrase, type QueryToken } from './queryParser';
 import { findNames, type KeyRange, type RankedNameRow } from './repository';
 import type { GazetteerSource, NameRow } from './tables';
-import { hasDigit } from './words';
 
 /** An entry whose name is the query's tokens from startIndex up to endIndex (exclusive). */
 export interface NameMatch {
@@ -71,26 +69,4 @@ export async function findNameMatches(
       return phrase && (!phrase.isCorrected || isCredibleCorrection(phrase, entry)) ? createMatch(phrase, entry) : [];
     })
     .sort((first, second) => second.score - first.score);
-}
-
-/** How many of the tokens are among the words. The query's last token may be unfinished. */
-export function countKnownTokens(tokens: QueryToken[], words: string[]): number {
-  return tokens.filter(
-    (token, index) =>
-      [...token.spellings, ...token.corrections].some(spelling => words.includes(spelling)) ||
-      (index === tokens.length - 1 && words.some(word => word.startsWith(token.text))),
-  ).length;
-}
-
-export function listContextWords({ contextWords, countryCode }: NameRow): string[] {
-  return [...contextWords.split(' '), ...(countryCode ? listCountryWords(countryCode) : [])];
-}
-
-/**
- * Whether the tokens after a name only say where the entry is. This check keeps "Main Street, Boston" from matching
- * the region's Main Street. A token with a digit passes as a postcode or a flat number, which the data often lacks.
- */
-export function isContextOf(entry: NameRow, trailingTokens: QueryToken[]): boolean {
-  const wordTokens = trailingTokens.filter(token => !hasDigit(token.text) && token.text.length > 1);
-  return countKnownTokens(wordTokens, listContextWords(entry)) === wordTokens.length;
 }

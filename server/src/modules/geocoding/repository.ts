@@ -34,12 +34,14 @@ export async function findNames(
   const distanceKm = origin
     ? sql`${KILOMETERS_PER_DEGREE}::float8 * (point((lng - ${origin.lng}) * ${Math.cos(toRadians(origin.lat))}, lat) <-> point(0, ${origin.lat}))`
     : sql`case source when 'world' then ${ASSUMED_WORLD_DISTANCE_KM}::float8 else 0 end`;
+  // The subqueries hide the arrays' length from the planner. Its cost estimate for hundreds of ranges would start JIT
+  // compilation, which takes far longer than the query.
   const { rows } = await sql<RankedNameRow>`
     select (key_range.position - 1)::integer as range_index, names.*
     from unnest(
-      ${ranges.map(range => range.source)}::text[],
-      ${ranges.map(range => range.firstKey)}::text[],
-      ${ranges.map(range => range.lastKey)}::text[]
+      (select ${ranges.map(range => range.source)}::text[]),
+      (select ${ranges.map(range => range.firstKey)}::text[]),
+      (select ${ranges.map(range => range.lastKey)}::text[])
     ) with ordinality as key_range (source, first_key, last_key, position)
     cross join lateral (
       select *, weight - ${DISTANCE_PENALTY} * log(1 + ${distanceKm}) as prominence

@@ -20,8 +20,8 @@ const DUPLICATE_POINT_METERS = 300;
 async function findCandidates(database: Database, tokens: QueryToken[], query: GeocodeQuery): Promise<Candidate[]> {
   const matches = await findNameMatches(database, tokens, query.origin);
   return [
-    ...listEntryCandidates(tokens, matches),
     ...(await findAddressCandidates(database, tokens, matches)),
+    ...listEntryCandidates(tokens, matches),
     ...(await findIntersectionCandidates(database, tokens, matches)),
   ];
 }

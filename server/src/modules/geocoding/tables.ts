@@ -12,8 +12,8 @@ export interface NameRow extends Coordinates {
   areaLabel: string;
   /** Set for a world town, whose country is named in the caller's language. */
   countryCode: string | null;
-  /** Space-separated words that may follow the name in a query: neighbourhood, town, state and postcodes. */
-  contextWords: string;
+  /** Comma-separated search keys of what may follow the name in a query: neighbourhood, town, state, postcode. */
+  contextKeys: string;
   radiusMeters: number | null;
 }
 

@@ -36,6 +36,10 @@ export function joinSearchKey(words: string[]): string {
   return words.join(' ').replace(/(?<!\d) | (?!\d)/g, '');
 }
 
+export function createSearchKey(text: string): string {
+  return joinSearchKey(splitFoldedWords(text));
+}
+
 export function hasDigit(word: string): boolean {
   return /\d/.test(word);
 }
