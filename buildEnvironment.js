@@ -28,7 +28,7 @@ function assertReleaseEnvironment(environment) {
     const url = URL.parse(value);
     if (!url || !protocols.includes(url.protocol) || LOCAL_HOSTNAME_PATTERN.test(url.hostname)) {
       throw new Error(
-        `${name} must be a ${protocols.join(' or ')} URL with a public host name in a release build, ` +
+        `${name} must use ${protocols.join(' or ')} and a public host name in a release build, ` +
           `received "${value}". Set it in .env (see .env.example).`,
       );
     }

@@ -1,0 +1,13 @@
+import { trigger } from 'react-native-haptic-feedback';
+import type { Haptics } from '../types';
+
+const FEEDBACK_TYPES = {
+  selection: 'selection',
+  impact: 'impactLight',
+  success: 'notificationSuccess',
+  error: 'notificationError',
+} as const;
+
+export const haptics: Haptics = {
+  trigger: kind => trigger(FEEDBACK_TYPES[kind]),
+};
