@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { createStyles, RADIUS, SPACING } from '../theme';
+import type { IllustrationName } from '../theme/illustrations';
+import { Button } from './Button';
+import { Illustration } from './Illustration';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+const SHORT_SCREEN_HEIGHT = 700;
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  action?: { label: string; onPress(): unknown };
+  /** Further actions. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ illustration, title, message, action, children }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  const backdropSize = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 104 : 168;
+  return (
+    <Column align="center" justify="center" gap="lg" style={styles.container}>
+      <View style={[styles.backdrop, { width: backdropSize, height: backdropSize }]}>
+        <Illustration name={illustration} size={backdropSize * 0.62} />
+      </View>
+      <Column gap="sm" style={styles.texts}>
+        <Text variant="title" align="center" role="heading">
+          {title}
+        </Text>
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
+      </Column>
+      {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  container: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xl },
+  backdrop: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.illustrationBackdrop,
+  },
+  texts: { maxWidth: 320 },
+  action: { paddingHorizontal: SPACING.xl },
+}));

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { MIN_TARGET_SIZE, RADIUS, SPACING, TONES, useColors, type Tone } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface NoticeProps {
+  tone: Tone;
+  icon: IconName;
+  title?: string;
+  message: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function Notice({ tone, icon, title, message, action }: NoticeProps): ReactElement {
+  const colors = useColors();
+  const { foreground, background } = TONES[tone];
+  return (
+    <Row align="flex-start" style={[styles.notice, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} color={foreground} />
+      <Column isFlexible align="flex-start">
+        {title && (
+          <Text variant="labelStrong" color={foreground}>
+            {title}
+          </Text>
+        )}
+        <Text variant={title ? 'detail' : 'label'} color={foreground}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="labelStrong" color={foreground} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: SPACING.md, borderRadius: RADIUS.control },
+  action: { minHeight: MIN_TARGET_SIZE, marginBottom: -SPACING.md, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+});

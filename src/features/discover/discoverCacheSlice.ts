@@ -1,0 +1,23 @@
+import type { ListingCard } from '@porchplate/contract';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { sessionEnded } from '../../store/sessionSlice';
+
+/** The last Discover result, without its origin, so that it also shows after the position changes. */
+export interface DiscoverCache {
+  cards: ListingCard[];
+}
+
+const initialState: DiscoverCache = { cards: [] };
+
+export const discoverCacheSlice = createSlice({
+  name: 'discoverCache',
+  initialState,
+  reducers: {
+    discoverCacheChanged: (_state, { payload }: PayloadAction<DiscoverCache>) => payload,
+  },
+  extraReducers: builder => {
+    builder.addCase(sessionEnded, () => initialState);
+  },
+});
+
+export const { discoverCacheChanged } = discoverCacheSlice.actions;
