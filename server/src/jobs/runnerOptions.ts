@@ -9,7 +9,7 @@ export function createRunnerOptions(context: AppContext): RunnerOptions {
     parsedCronItems: [],
     logger: createWorkerLogger(context.logger),
     noHandleSignals: true,
-    // With batching, graphile-worker retries the write of a job's outcome. Without it, a failed write is an unhandled rejection.
+    // Without batching, a failed write of a job's outcome is an unhandled rejection, which ends the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
