@@ -69,7 +69,8 @@ function renderLocation(location: SharePageLocation, language: Language): string
       return renderSummary('lock', texts.concealedTitle, texts.concealedBody);
     case 'visible': {
       const accuracy = texts.accuracy(formatQuantity(location.position.accuracyMeters, 'meter', language));
-      return renderSummary('marker', texts.positionTitle, accuracy) + renderMapLinks(location.position, language);
+      const title = location.areaName ? texts.areaTitle(location.areaName) : texts.positionTitle;
+      return renderSummary('marker', title, accuracy) + renderMapLinks(location.position, language);
     }
   }
 }
@@ -91,6 +92,7 @@ function renderActiveBody(
       <div class="meter" aria-hidden="true"><div style="width: ${Math.ceil((100 * remainingSec) / durationSec)}%"></div></div>
     </section>
     <p class="muted footnote">${texts.footer}</p>
+    ${location.state === 'visible' && location.areaName ? `<p class="muted footnote credit">${texts.areaCredit}</p>` : ''}
   </main>`;
 }
 

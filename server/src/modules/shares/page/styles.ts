@@ -53,5 +53,6 @@ h2 { font-size: 1.0625rem; line-height: 1.3; }
 .map-links .button { flex: 1; margin-top: .5rem; font-size: .875rem; color: var(--primary); background: var(--primary-container); }
 .meter { height: .375rem; margin-top: .75rem; border-radius: .25rem; background: var(--surface-muted); overflow: hidden; }
 .meter > div { height: 100%; background: var(--brand); }
+.credit { font-size: .75rem; }
 .footnote { padding: 0 1rem; text-align: center; }
 `;

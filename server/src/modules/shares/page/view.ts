@@ -1,9 +1,11 @@
 import { calculateDistanceMeters, LIMITS, type Coordinates, type SharedPosition } from '@porchplate/contract';
 import type { AppContext } from '../../../context';
+import type { Database } from '../../../infrastructure/database';
+import { findAreaName } from '../../geocoding/service';
 import { getVisiblePoint, type PickupPointJson } from '../../orders/orderPoint';
 import { getCellCentre } from '../../pickupPoints/grid';
 import { isShareEnded, toSharedPosition } from '../presenter';
-import { findShareByToken } from '../repository';
+import { findShareByToken, type ShareWithSharer } from '../repository';
 
 const TOKEN_PATTERN = /^[\w-]{43}$/;
 
@@ -13,7 +15,7 @@ const MAX_NEIGHBOUR_OFFSET_METERS = 1.5 * LIMITS.approximateCellSizeMeters;
 export type SharePageLocation =
   | { state: 'waiting' }
   | { state: 'concealed'; ageSec: number }
-  | { state: 'visible'; ageSec: number; position: SharedPosition };
+  | { state: 'visible'; ageSec: number; position: SharedPosition; areaName: string | null };
 
 /** All that the holder of a link may know. It has nothing of the order: an ETA would help to locate the pin. */
 export interface SharePageView {
@@ -35,13 +37,16 @@ function isPinHidden(point: PickupPointJson): boolean {
   return getVisiblePoint(point, { isOwner: false })?.precision !== 'exact';
 }
 
-function getPageLocation(position: SharedPosition | null, points: PickupPointJson[], now: Date): SharePageLocation {
+async function getPageLocation(database: Database, share: ShareWithSharer, now: Date): Promise<SharePageLocation> {
+  const position = toSharedPosition(share);
   if (!position) {
     return { state: 'waiting' };
   }
   const ageSec = (now.getTime() - Date.parse(position.recordedAt)) / 1000;
-  const isConcealed = points.some(point => isPinHidden(point) && isInSameOrAdjacentCell(position, point));
-  return isConcealed ? { state: 'concealed', ageSec } : { state: 'visible', ageSec, position };
+  if (share.pickupPoints.some(point => isPinHidden(point) && isInSameOrAdjacentCell(position, point))) {
+    return { state: 'concealed', ageSec };
+  }
+  return { state: 'visible', ageSec, position, areaName: await findAreaName(database, position) };
 }
 
 /** Null for an ended share and an unknown token alike. */
@@ -55,6 +60,6 @@ export async function findSharePageView(context: AppContext, token: string): Pro
     sharerName: share.sharerName,
     remainingSec: (share.expiresAt.getTime() - now.getTime()) / 1000,
     durationSec: (share.expiresAt.getTime() - share.createdAt.getTime()) / 1000,
-    location: getPageLocation(toSharedPosition(share), share.pickupPoints, now),
+    location: await getPageLocation(context.database, share, now),
   };
 }
