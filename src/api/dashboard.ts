@@ -1,5 +1,18 @@
-import type { Dashboard, DashboardQuery } from '@porchplate/contract';
+import type {
+  Dashboard,
+  DashboardQuery,
+  DelaySlotRequest,
+  MessageSlotRequest,
+  PickupSlotKey,
+  SlotActionResult,
+} from '@porchplate/contract';
 import { api, OFFLINE_RETENTION_SEC } from './api';
+
+export type SlotAction = { slot: PickupSlotKey } & (
+  | { action: 'accept' | 'prepare' | 'ready'; idempotencyKey?: undefined }
+  | ({ action: 'delay'; idempotencyKey: string } & Pick<DelaySlotRequest, 'delayMinutes'>)
+  | ({ action: 'message'; idempotencyKey: string } & Pick<MessageSlotRequest, 'body'>)
+);
 
 export const dashboardApi = api.injectEndpoints({
   endpoints: build => ({
@@ -8,7 +21,16 @@ export const dashboardApi = api.injectEndpoints({
       providesTags: ['OrderList'],
       keepUnusedDataFor: OFFLINE_RETENTION_SEC,
     }),
+    runSlotAction: build.mutation<SlotActionResult, SlotAction>({
+      query: ({ action, idempotencyKey, slot: { pickupPointId, startsAt, endsAt }, ...fields }) => ({
+        method: 'POST',
+        url: `/pickup-slots/${action}`,
+        data: { pickupPointId, startsAt, endsAt, ...fields },
+        headers: { 'Idempotency-Key': idempotencyKey },
+      }),
+      invalidatesTags: ['Order', 'OrderList', 'Message'],
+    }),
   }),
 });
 
-export const { useGetDashboardQuery } = dashboardApi;
+export const { useGetDashboardQuery, useRunSlotActionMutation } = dashboardApi;
