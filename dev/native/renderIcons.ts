@@ -1,7 +1,7 @@
 // Writes the app icon and the launch screen images into assets/icon, android/ and ios/.
 import { writeFile } from 'node:fs/promises';
 import { mdiPotSteam } from '@mdi/js';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 const IOS_IMAGES = 'ios/Porchplate/Images.xcassets';
@@ -45,7 +45,7 @@ function createAdaptiveForeground(): string {
 `;
 }
 
-function rasterizeSvg(svg: string, sizePx: number): sharp.Sharp {
+function rasterizeSvg(svg: string, sizePx: number): Sharp {
   return sharp(Buffer.from(svg)).resize(sizePx);
 }
 

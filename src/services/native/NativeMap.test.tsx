@@ -4,7 +4,7 @@ import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
 import { NativeMap } from './NativeMap';
 
 jest.mock('react-native-maps', () => {
-  const { Component } = require('react');
+  const { Component } = jest.requireActual('react');
   class MockMapView extends Component {
     fitToCoordinates = jest.fn();
     render() {

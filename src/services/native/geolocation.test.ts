@@ -3,7 +3,7 @@ import { createGeolocation } from './geolocation';
 
 // Only the native module is mocked, so the library's own watch bookkeeping runs.
 jest.mock('@react-native-community/geolocation', () => {
-  require('react-native').NativeModules.RNCGeolocation = {
+  jest.requireActual('react-native').NativeModules.RNCGeolocation = {
     setConfiguration: jest.fn(),
     startObserving: jest.fn(),
     stopObserving: jest.fn(),

@@ -10,8 +10,8 @@ jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchI
 
 // The globals of a phone: React Native's XMLHttpRequest, and its FormData as Expo's runtime patches it.
 jest.mock('axios', () => {
-  globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
-  globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
+  globalThis.XMLHttpRequest = jest.requireActual('react-native/Libraries/Network/XMLHttpRequest').default;
+  globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
   return jest.requireActual('axios');
 });
 installFormDataPatch(NativeFormData);
