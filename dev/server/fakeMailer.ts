@@ -2,9 +2,11 @@ import type { Mail, Mailer } from '../../server/src/infrastructure/mailer';
 
 export class FakeMailer implements Mailer {
   mails: Mail[] = [];
+  onSend?: (mail: Mail) => void;
 
   async send(mail: Mail): Promise<void> {
     this.mails.push(mail);
+    this.onSend?.(mail);
   }
 
   listMails(to: string): Mail[] {

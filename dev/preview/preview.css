@@ -1,0 +1,98 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../../assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter-Medium;
+  src: url('../../assets/fonts/Inter-Medium.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../../assets/fonts/Inter-Bold.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+}
+
+/* A phone draws neither. */
+* {
+  scrollbar-width: none;
+}
+#root :is(input, textarea) {
+  outline: none;
+}
+
+.shell {
+  display: flex;
+  flex: 1;
+  gap: 32px;
+  align-items: center;
+  justify-content: center;
+  background: #e7e4df;
+  font:
+    14px/20px Inter-Regular,
+    sans-serif;
+  color: #1e2329;
+}
+.shell iframe {
+  width: 390px;
+  height: min(844px, calc(100vh - 48px));
+  border: 10px solid #1e2329;
+  border-radius: 36px;
+  background: #fff;
+}
+.panel {
+  width: 300px;
+  max-height: calc(100vh - 48px);
+  overflow: auto;
+}
+.panel fieldset {
+  margin: 0 0 12px;
+  border: 1px solid #b9b5ae;
+  border-radius: 8px;
+}
+.panel label {
+  display: block;
+}
+.panel button {
+  margin: 2px;
+}
+.panel ul {
+  margin: 0;
+  padding-left: 16px;
+}
+
+.picker {
+  position: fixed;
+  inset: 0;
+  margin: auto;
+  border: 0;
+  border-radius: 16px;
+  font:
+    16px/24px Inter-Regular,
+    sans-serif;
+}
+.picker :is(input, button) {
+  display: block;
+  box-sizing: border-box;
+  width: 100%;
+  min-height: 44px;
+  margin-top: 8px;
+  font: inherit;
+}

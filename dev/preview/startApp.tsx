@@ -1,0 +1,11 @@
+import { createRoot } from 'react-dom/client';
+import { TextInput } from 'react-native';
+import { App } from '../../src/App';
+import { startDevice } from './device';
+import { createStandInServices } from './standIns/services';
+
+// BottomSheetTextInput calls this on blur, and react-native-web has it only under its older name.
+TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField as never;
+
+await startDevice();
+createRoot(document.getElementById('root')!).render(<App services={createStandInServices()} />);

@@ -1,0 +1,3 @@
+import { startSeededServer } from './startSeededServer';
+
+await startSeededServer();

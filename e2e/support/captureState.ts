@@ -1,0 +1,85 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const GAP = 16;
+
+const LARGE_PHONE = { size: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { size: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
+
+const VARIANTS = [
+  { name: 'dark-320', colorScheme: 'dark', phone: SMALL_PHONE, textScale: 1 },
+  { name: 'light-320', colorScheme: 'light', phone: SMALL_PHONE, textScale: 1 },
+  { name: 'large-text', colorScheme: 'light', phone: LARGE_PHONE, textScale: 2 },
+  { name: 'dark-390', colorScheme: 'dark', phone: LARGE_PHONE, textScale: 1 },
+  { name: 'light-390', colorScheme: 'light', phone: LARGE_PHONE, textScale: 1 },
+];
+
+/** A browser has no system text size. This ignores maxFontSizeMultiplier, so it is harsher than a phone. */
+function scaleText(page: Page, textScale: number) {
+  return page.evaluate(scale => {
+    for (const element of document.querySelectorAll<HTMLElement>('div[dir="auto"], h1, input, textarea')) {
+      const isFixedSize =
+        getComputedStyle(element).fontFamily.includes('MaterialDesignIcons') ||
+        element.closest('[role="tab"][aria-label]');
+      element.style.zoom = isFixedSize || scale === 1 ? '' : String(scale);
+    }
+  }, textScale);
+}
+
+async function waitUntilDrawn(page: Page) {
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    await Promise.allSettled([...document.images].map(image => image.decode()));
+    // Layout listeners, sheets and photo fades each take a few frames.
+    for (let frameCount = 0; frameCount < 15; frameCount++) {
+      await new Promise(requestAnimationFrame);
+    }
+  });
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('.maplibregl-map')].every(
+      map => !map.checkVisibility() || map.getAttribute('data-map-state') === 'idle',
+    ),
+  );
+}
+
+/** Writes screenshots/<name>.png with every variant side by side, and each variant alone into screenshots/<name>/. */
+export async function captureState(page: Page, name: string) {
+  const devTools = await page.context().newCDPSession(page);
+  await mkdir(`${OUTPUT_DIRECTORY}/${name}`, { recursive: true });
+  const images = [];
+
+  for (const { name: variantName, colorScheme, phone, textScale } of VARIANTS) {
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
+    await page.setViewportSize(phone.size);
+    await page.emulateMedia({ colorScheme });
+    await scaleText(page, textScale);
+    await waitUntilDrawn(page);
+    const input = await page.screenshot();
+    await writeFile(`${OUTPUT_DIRECTORY}/${name}/${variantName}.png`, input);
+    images.unshift({ input: await sharp(input).resize(phone.size).toBuffer(), width: phone.size.width });
+  }
+
+  let left = GAP;
+  const layers = images.map(({ input, width }) => {
+    const layer = { input, top: GAP, left };
+    left += width + GAP;
+    return layer;
+  });
+  await sharp({
+    create: { width: left, height: LARGE_PHONE.size.height + 2 * GAP, channels: 3, background: '#8C9198' },
+  })
+    .composite(layers)
+    .toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
+}
+
+/** Leaves matching API requests unanswered, for a loading state. Call page.unrouteAll() to end it. */
+export function stallRequests(page: Page, pathPattern: RegExp) {
+  return page.route(pathPattern, () => {});
+}
+
+/** Fails matching API requests, for an error state. Call page.unrouteAll() to end it. */
+export function failRequests(page: Page, pathPattern: RegExp) {
+  return page.route(pathPattern, route => route.abort());
+}
