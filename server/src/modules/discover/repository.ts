@@ -69,12 +69,14 @@ function selectHasPickupTime({ timeRange }: ListingSearch): RawBuilder<boolean> 
  */
 function selectNearestCandidates(search: ListingSearch): RawBuilder<unknown> {
   const contentConditions = listContentConditions(search);
+  const openListings = sql`
+    select *, ${selectDistance(search)} as distance_meters from discover_listings where ${selectHasPickupTime(search)}`;
+  if (contentConditions.length === 0) {
+    return openListings;
+  }
   return sql`
     select * from (
-      select *, ${selectDistance(search)} as distance_meters from discover_listings
-      where ${selectHasPickupTime(search)}
-      order by distance_meters
-      ${contentConditions.length > 0 ? sql`fetch first ${sql.lit(NEAREST_SCAN_ROW_COUNT)} rows with ties` : sql``}
+      ${openListings} order by distance_meters fetch first ${sql.lit(NEAREST_SCAN_ROW_COUNT)} rows with ties
     ) as nearest
     where ${joinConditions(contentConditions)}`;
 }
