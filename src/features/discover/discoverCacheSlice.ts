@@ -1,6 +1,7 @@
 import type { ListingCard } from '@porchplate/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionEnded } from '../../store/sessionSlice';
+import { typedOriginChanged } from './discoverSearchSlice';
 
 /** The last Discover result, without its origin, so that it also shows after the position changes. */
 export interface DiscoverCache {
@@ -17,6 +18,8 @@ export const discoverCacheSlice = createSlice({
   },
   extraReducers: builder => {
     builder.addCase(sessionEnded, () => initialState);
+    // The cards and their distances belong to the previous origin.
+    builder.addCase(typedOriginChanged, () => initialState);
   },
 });
 

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState';
+import { Row } from '../../../components/Layout';
+import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { RADIUS } from '../../../theme';
+
+export function ListingSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={200} radius={RADIUS.card} />
+      <SkeletonBlock width="65%" height={24} />
+      <SkeletonBlock height={14} />
+      <SkeletonBlock width="80%" height={14} />
+      <Row gap="md">
+        <SkeletonBlock width={44} height={44} radius={RADIUS.pill} />
+        <SkeletonBlock width="35%" height={16} />
+      </Row>
+      <Row>
+        <SkeletonBlock width={136} height={80} radius={RADIUS.control} />
+        <SkeletonBlock width={136} height={80} radius={RADIUS.control} />
+      </Row>
+    </Skeleton>
+  );
+}
+
+export function UnavailableListing(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      illustration="plate"
+      title={t('listings.unavailable.title')}
+      message={t('listings.unavailable.message')}
+      action={{ label: t('listings.unavailable.action'), onPress: () => navigation.goBack() }}
+    />
+  );
+}

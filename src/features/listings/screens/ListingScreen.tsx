@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toRequestError } from '../../../api/requestError';
+import { ErrorState } from '../../../components/ErrorState';
+import { Notice } from '../../../components/Notice';
+import { Screen, ScreenBody } from '../../../components/Screen';
+import { StackHeader } from '../../../components/ScreenHeader';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { ScreenProps } from '../../../navigation/types';
+import { ListingContent } from '../components/ListingContent';
+import { ListingSkeleton, UnavailableListing } from '../components/ListingFallbacks';
+import { useListing } from '../hooks/useListing';
+
+export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOnline = useIsOnline();
+  const { listingId, quantity = 1 } = route.params;
+  const { listing, isLoaded, cardWindowId, error, refetch } = useListing(listingId);
+  const isUnavailable = toRequestError(error).code === 'not_found';
+
+  if (!listing || isUnavailable) {
+    const pendingContent = error ? <ErrorState error={error} onRetry={refetch} /> : <ListingSkeleton />;
+    return (
+      <Screen header={<StackHeader title={t('listings.title')} />}>
+        <ScreenBody>{isUnavailable ? <UnavailableListing /> : pendingContent}</ScreenBody>
+      </Screen>
+    );
+  }
+
+  const failureNotice = isOnline && !isLoaded && error !== undefined && (
+    <Notice
+      tone="warning"
+      icon="history"
+      message={getErrorMessage(error)}
+      action={{ label: t('common.retry'), onPress: refetch }}
+    />
+  );
+
+  return (
+    <ListingContent
+      // A notification can open another listing in this same route.
+      key={listingId}
+      listing={listing}
+      isLoaded={isLoaded}
+      preferredWindowId={cardWindowId}
+      initialQuantity={quantity}
+      notice={failureNotice}
+      onPlaced={orderId => navigation.replace('Order', { orderId, isJustPlaced: true })}
+    />
+  );
+}
