@@ -69,7 +69,7 @@ export function StartShareSheet({
             label: t('common.units.minutes', { minutes }),
           }))}
           value={durationMinutes}
-          onChange={setDurationMinutes}
+          onChange={minutes => setDurationMinutes(minutes)}
         />
       </Column>
       <Column gap="sm">

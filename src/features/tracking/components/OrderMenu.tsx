@@ -1,0 +1,59 @@
+import type { Order, OrderRole } from '@porchplate/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
+import { IconButton } from '../../../components/IconButton';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useSafetyActions } from '../../safety/useSafetyActions';
+import { getOtherParty } from '../orderParties';
+
+interface OrderMenuProps {
+  order: Order;
+  role: OrderRole;
+  isFloating: boolean;
+  /** Absent when the user cannot cancel the order. */
+  onCancel?(): void;
+}
+
+export function OrderMenu({ order, role, isFloating, onCancel }: OrderMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const [isOpen, setIsOpen] = useState(false);
+  const safetyActions = useSafetyActions({ type: 'order', id: order.id, user: getOtherParty(order, role) });
+
+  const actions: (SheetAction | false)[] = [
+    role === 'customer' &&
+      order.chef.displayName !== null && {
+        icon: 'chef-hat',
+        label: t('tracking.menu.viewChef'),
+        onPress: () => navigation.navigate('ChefProfile', { chefId: order.chef.id }),
+      },
+    ...safetyActions,
+    onCancel !== undefined && {
+      icon: 'close-circle-outline',
+      label: t('tracking.cancel.action'),
+      isDestructive: true,
+      isDisabled: !isOnline,
+      onPress: onCancel,
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label={t('common.moreOptions')}
+        variant={isFloating ? 'floating' : 'plain'}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        isOpen={isOpen}
+        title={t('tracking.menu.title')}
+        actions={actions}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
