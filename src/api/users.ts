@@ -1,20 +1,39 @@
 import type { SaveProfileRequest, UpdateSettingsRequest, User } from '@porchplate/contract';
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { api, OFFLINE_RETENTION_SEC } from './api';
 
-export const usersApi = api.injectEndpoints({
+const currentUserApi = api.injectEndpoints({
   endpoints: build => ({
     getMe: build.query<User, void>({
       query: () => ({ url: '/me' }),
       providesTags: ['Me'],
       keepUnusedDataFor: OFFLINE_RETENTION_SEC,
     }),
+  }),
+});
+
+/** Shows the saved user at once, without a second request. A failed save is its caller's to report. */
+async function cacheSavedUser(
+  _request: unknown,
+  { dispatch, queryFulfilled }: { dispatch(action: UnknownAction): unknown; queryFulfilled: Promise<{ data: User }> },
+): Promise<void> {
+  const result = await queryFulfilled.catch(() => undefined);
+  if (result) {
+    dispatch(currentUserApi.util.upsertQueryEntries([{ endpointName: 'getMe', arg: undefined, value: result.data }]));
+  }
+}
+
+const usersApi = currentUserApi.injectEndpoints({
+  endpoints: build => ({
     saveProfile: build.mutation<User, SaveProfileRequest>({
       query: data => ({ method: 'PUT', url: '/me', data }),
-      invalidatesTags: user => (user ? ['Me', 'Listing', 'Chef', 'OrderList'] : []),
+      onQueryStarted: cacheSavedUser,
+      invalidatesTags: ['Listing', 'Discover', 'Chef', 'OrderList'],
     }),
     updateSettings: build.mutation<User, UpdateSettingsRequest>({
       query: data => ({ method: 'PATCH', url: '/me/settings', data }),
-      invalidatesTags: user => (user ? ['Me', 'Notification'] : []),
+      onQueryStarted: cacheSavedUser,
+      invalidatesTags: ['Notification'],
     }),
     deleteAccount: build.mutation<void, void>({
       query: () => ({ method: 'DELETE', url: '/me' }),

@@ -3,6 +3,10 @@ import { useContext, useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+// Android has no "will" events.
+const SHOW_EVENT = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+const HIDE_EVENT = Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
+
 /** The height of the home indicator, or 0 where the tab bar or the keyboard already covers it. */
 export function useBottomInset(): number {
   const insets = useSafeAreaInsets();
@@ -10,13 +14,9 @@ export function useBottomInset(): number {
   const [isKeyboardOpen, setIsKeyboardOpen] = useState(false);
 
   useEffect(() => {
-    // Android has no "will" events. Its keyboard height also excludes the navigation bar's inset.
-    if (Platform.OS !== 'ios') {
-      return;
-    }
     const subscriptions = [
-      Keyboard.addListener('keyboardWillShow', () => setIsKeyboardOpen(true)),
-      Keyboard.addListener('keyboardWillHide', () => setIsKeyboardOpen(false)),
+      Keyboard.addListener(SHOW_EVENT, () => setIsKeyboardOpen(true)),
+      Keyboard.addListener(HIDE_EVENT, () => setIsKeyboardOpen(false)),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);

@@ -28,7 +28,8 @@ export type StackParamList = {
   PickupPointEditor: { pickupPointId?: string };
   ListingEditor: { listingId?: string; sourceListingId?: string };
   Report: { targetType: ReportTargetType; targetId: string };
-  EditProfile: undefined;
+  /** isChef presets the "I cook" switch. */
+  EditProfile: { isChef: boolean } | undefined;
   Settings: undefined;
   BlockedUsers: undefined;
   DeleteAccount: undefined;

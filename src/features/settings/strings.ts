@@ -1,0 +1,63 @@
+export const en = {
+  title: 'Settings',
+  notifications: {
+    title: 'Notifications',
+    description: 'What we send while the app is closed. Everything always shows in your Inbox.',
+    denied: 'Notifications are off for Porchplate on this phone. Updates still show in the app.',
+    allow: 'Allow notifications',
+    orders: { label: 'Order updates', description: 'Requests, answers, ready times and changes' },
+    arrivals: { label: 'Arrivals', description: 'When someone is nearby or checks in' },
+    messages: { label: 'Messages', description: 'New chat messages' },
+    followedChefs: { label: 'Chefs you follow', description: 'New dishes, at most once a day' },
+  },
+  language: { title: 'Language', device: 'Same as this phone', en: 'English', es: 'Español' },
+  support: { title: 'Help and legal', contact: 'Contact support', terms: 'Terms of use', privacy: 'Privacy policy' },
+  account: { title: 'Account', blockedUsers: 'Blocked people', delete: 'Delete account' },
+  about: {
+    title: 'About',
+    version: 'Version {{version}}',
+    data: 'Data and artwork',
+    software: 'Open-source software',
+    roads: 'Roads and addresses',
+    towns: 'Town names',
+    illustrations: 'Illustrations',
+    icons: 'Icons',
+    typeface: 'Typeface',
+    translations: 'The Spanish text was translated by a language model.',
+  },
+};
+
+export const es: typeof en = {
+  title: 'Ajustes',
+  notifications: {
+    title: 'Notificaciones',
+    description: 'Lo que te enviamos con la app cerrada. Todo aparece siempre en Avisos.',
+    denied:
+      'Las notificaciones de Porchplate están desactivadas en este teléfono. Las novedades siguen apareciendo en la app.',
+    allow: 'Permitir notificaciones',
+    orders: { label: 'Pedidos', description: 'Solicitudes, respuestas, horas y cambios' },
+    arrivals: { label: 'Llegadas', description: 'Cuando alguien está cerca o avisa de que ha llegado' },
+    messages: { label: 'Mensajes', description: 'Mensajes nuevos del chat' },
+    followedChefs: { label: 'Chefs que sigues', description: 'Platos nuevos, como mucho una vez al día' },
+  },
+  language: { title: 'Idioma', device: 'El de este teléfono', en: 'English', es: 'Español' },
+  support: {
+    title: 'Ayuda e información legal',
+    contact: 'Contactar con soporte',
+    terms: 'Condiciones de uso',
+    privacy: 'Política de privacidad',
+  },
+  account: { title: 'Cuenta', blockedUsers: 'Personas bloqueadas', delete: 'Eliminar cuenta' },
+  about: {
+    title: 'Acerca de',
+    version: 'Versión {{version}}',
+    data: 'Datos e imágenes',
+    software: 'Software de código abierto',
+    roads: 'Calles y direcciones',
+    towns: 'Nombres de localidades',
+    illustrations: 'Ilustraciones',
+    icons: 'Iconos',
+    typeface: 'Tipografía',
+    translations: 'El texto en español lo ha traducido un modelo de lenguaje.',
+  },
+};
