@@ -11,7 +11,10 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 25_000 },
   reporter: 'list',
-  use: { actionTimeout: 25_000, launchOptions: { executablePath, args: ['--enable-unsafe-swiftshader'] } },
+  use: {
+    actionTimeout: 25_000,
+    launchOptions: { executablePath, args: ['--disable-gpu', '--enable-unsafe-swiftshader'] },
+  },
   projects: [
     { name: 'e2e', testMatch: 'e2e/*.spec.ts', testDir: 'e2e' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import type { InlineConfig, ProxyOptions } from 'vite';
@@ -28,7 +29,9 @@ export function createPreviewConfig(serverUrl: string): InlineConfig {
     logLevel: 'error',
     plugins: [
       babel({
-        include: /(?<!node_modules.*)\/src\/.*\.tsx?$/,
+        include: /\/src\/.*\.tsx?$/,
+        exclude: /node_modules/,
+        filter: filePath => readFileSync(filePath, 'utf8').includes('react-native-reanimated'),
         babelConfig: {
           configFile: false,
           parserOpts: { plugins: ['typescript', 'jsx'] },

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { importRegion, loadRegion } from '../../server/src/region/importRegion';
 import { readManifest } from '../../server/src/region/manifest';
 
-export interface RegionSource {
+interface RegionSource {
   pbfPath: string;
   countryCode: string;
 }

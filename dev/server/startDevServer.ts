@@ -13,14 +13,15 @@ import { devRoutes } from './devRoutes';
 import { FakeClock } from './fakeClock';
 import { FakeMailer } from './fakeMailer';
 import { FakePushSender } from './fakePushSender';
-import { prepareRegion, type RegionSource } from './prepareRegion';
 
 interface DevServerOptions {
   databaseUrl: string;
   /** 0 takes any free port. */
   port: number;
   dataDirectory: string;
-  region: RegionSource;
+  pbfPath: string;
+  /** Loads the extract into the migrated database, and resolves to its region directory. */
+  prepareRegion(): Promise<string>;
 }
 
 export interface DevServer {
@@ -38,7 +39,7 @@ export async function startDevServer({
 }: DevServerOptions): Promise<DevServer> {
   await createDatabaseIfMissing(databaseUrl);
   await migrateDatabase(databaseUrl, MIGRATION_DIRECTORY);
-  const regionDirectory = await prepareRegion(region, dataDirectory, databaseUrl);
+  const regionDirectory = await prepareRegion();
 
   const logger = pino({ level: 'warn' });
   const pool = createPool(databaseUrl, logger);
@@ -54,7 +55,7 @@ export async function startDevServer({
   };
 
   const app = await createApp(context);
-  await app.register(devRoutes, { context, pbfPath: region.pbfPath });
+  await app.register(devRoutes, { context, pbfPath });
   const url = await app.listen({ host: '127.0.0.1', port });
   context.config.publicUrl = url;
   const workerPool = createPool(databaseUrl, logger);

@@ -5,6 +5,7 @@ import { DEMO_ACCOUNTS } from '../seed/demoAccounts';
 import { addCurrentWindows } from '../seed/pickupWindows';
 import { seedDemoData } from '../seed/seedDemoData';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databaseAdmin';
+import { prepareRegion } from './prepareRegion';
 import { startDevServer } from './startDevServer';
 
 const DATA_DIRECTORY = fileURLToPath(new URL('../../.data/dev', import.meta.url));
@@ -37,11 +38,13 @@ export async function startSeededServer(): Promise<string> {
   );
 
   const { PORT, REGION_PBF, REGION_COUNTRY, SEED_PHOTO_DIRECTORY } = environment;
+  const region = REGION_PBF && REGION_COUNTRY ? { pbfPath: REGION_PBF, countryCode: REGION_COUNTRY } : DEMO_TOWN;
   const server = await startDevServer({
     databaseUrl: DEV_DATABASE_URL,
     port: PORT,
     dataDirectory: DATA_DIRECTORY,
-    region: REGION_PBF && REGION_COUNTRY ? { pbfPath: REGION_PBF, countryCode: REGION_COUNTRY } : DEMO_TOWN,
+    pbfPath: region.pbfPath,
+    prepareRegion: () => prepareRegion(region, DATA_DIRECTORY, DEV_DATABASE_URL),
   });
   server.context.mailer.onSend = mail => console.log(`Mail to ${mail.to}: ${mail.subject}`);
   await seedDemoData(server, SEED_PHOTO_DIRECTORY);

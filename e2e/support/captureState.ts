@@ -28,15 +28,21 @@ function scaleText(page: Page, textScale: number) {
   }, textScale);
 }
 
+function waitForFrames(page: Page, frameCount: number) {
+  return page.evaluate(async count => {
+    for (let index = 0; index < count; index++) {
+      await new Promise(requestAnimationFrame);
+    }
+  }, frameCount);
+}
+
 async function waitUntilDrawn(page: Page) {
   await page.evaluate(async () => {
     await document.fonts.ready;
     await Promise.allSettled([...document.images].map(image => image.decode()));
-    // Layout listeners, sheets and photo fades each take a few frames.
-    for (let frameCount = 0; frameCount < 15; frameCount++) {
-      await new Promise(requestAnimationFrame);
-    }
   });
+  // Layout listeners, sheets and photo fades each take a few frames.
+  await waitForFrames(page, 12);
   await page.waitForFunction(() =>
     [...document.querySelectorAll('.maplibregl-map')].every(
       map => !map.checkVisibility() || map.getAttribute('data-map-state') === 'idle',
@@ -51,9 +57,10 @@ export async function captureState(page: Page, name: string) {
   const images = [];
 
   for (const { name: variantName, colorScheme, phone, textScale } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await waitForFrames(page, 2);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
     await page.setViewportSize(phone.size);
-    await page.emulateMedia({ colorScheme });
     await scaleText(page, textScale);
     await waitUntilDrawn(page);
     const input = await page.screenshot();

@@ -11,6 +11,7 @@ import { seedDemoData } from '../../dev/seed/seedDemoData';
 import { dropDatabase, getSiblingDatabaseUrl } from '../../dev/server/databaseAdmin';
 import { startDevServer } from '../../dev/server/startDevServer';
 import { runDueJobs } from '../../server/src/jobs/runDueJobs';
+import { replaceRegion } from '../../server/src/region/importRegion';
 
 // One worker's server, database and preview. It answers each command of its parent with one message.
 
@@ -19,7 +20,14 @@ const dataDirectory = await mkdtemp(path.join(tmpdir(), 'porchplate-e2e-'));
 const { REGION_PBF, REGION_COUNTRY, SEED_PHOTO_DIRECTORY, PREVIEW_DIRECTORY } = process.env;
 const region = REGION_PBF ? { pbfPath: REGION_PBF, countryCode: REGION_COUNTRY } : DEMO_TOWN;
 
-const server = await startDevServer({ databaseUrl, port: 0, dataDirectory, region });
+// Without the world's towns, which take the longest to import.
+async function prepareRegion() {
+  const regionDirectory = path.join(dataDirectory, 'region');
+  await replaceRegion({ ...region, regionDirectory, databaseUrl });
+  return regionDirectory;
+}
+
+const server = await startDevServer({ databaseUrl, port: 0, dataDirectory, pbfPath: region.pbfPath, prepareRegion });
 const previewServer = await preview(
   mergeConfig(createPreviewConfig(server.url), { build: { outDir: PREVIEW_DIRECTORY }, preview: { port: 0 } }),
 );

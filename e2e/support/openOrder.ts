@@ -1,0 +1,25 @@
+import { expect, getButton, getText, openTab } from './fixtures';
+
+/** Opens the customer's only active order from the bar on Discover. */
+export async function openCustomerOrder(page) {
+  await getButton(page, /^Active order/).click();
+  await expect(getButton(page, 'More options')).toBeVisible();
+}
+
+/** Opens an order from the notification with this text, for either party. */
+export async function openOrderFromInbox(page, notificationText: string | RegExp) {
+  await openTab(page, 'Inbox');
+  await getText(page, notificationText).first().click();
+  await expect(getButton(page, 'More options')).toBeVisible();
+}
+
+export function toggleOrderSheet(page) {
+  return getButton(page, 'Expand or collapse the order details').click();
+}
+
+export async function startSharing(page, durationLabel: string) {
+  await getButton(page, /^Share my live location/).click();
+  await page.getByRole('tab', { name: durationLabel }).click();
+  await getButton(page, /^Share until/).click();
+  await expect(getText(page, /^Sharing your location with/)).toBeVisible();
+}
