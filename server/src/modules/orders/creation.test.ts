@@ -5,6 +5,7 @@ import { createPublishedListing } from '../../../test/factories/listings';
 import { createOrderInStatus, getRemainingPortions, postOrder } from '../../../test/factories/orders';
 import { readOrder } from '../../../test/factories/pickupSlots';
 import { createCustomer } from '../../../test/factories/users';
+import { openSocket } from '../../../test/socket';
 import { context, listNotificationKinds } from '../../../test/testServer';
 
 async function createOffer(options = {}) {
@@ -41,6 +42,17 @@ describe('POST /orders', () => {
     const { chef } = await createOrderInStatus('requested');
 
     expect(await listNotificationKinds(chef.id)).toEqual(['order_requested']);
+  });
+
+  it('publishes the order to the chef', async () => {
+    const { chef, customer, listing } = await createOffer();
+    const socket = await openSocket(chef);
+
+    const order = await getBody(postOrder(customer, listing));
+
+    expect(await socket.listEvents('order.status')).toEqual([
+      { type: 'order.status', payload: { orderId: order.id, status: 'requested', version: 1 } },
+    ]);
   });
 
   it('gives a pickup code without look-alike characters', async () => {

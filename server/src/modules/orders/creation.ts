@@ -9,7 +9,7 @@ import { findOffer, insertOrder, lockOffer, reservePortions, type Offer } from '
 import { listOrderDetails, type OrderDetails } from './detailsRepository';
 import { toOrder } from './presenter';
 import { orderExpression } from './repository';
-import { publishOrderStatuses } from './revision';
+import { buildStatusMessage } from './revision';
 
 // No character resembles another, in print or in handwriting.
 const PICKUP_CODE_ALPHABET = 'ACDEFHJKMNPRTWXY3479';
@@ -96,9 +96,8 @@ async function insertRequestedOrder(
     throw new ApiError('idempotency_key_reused', 'Idempotency-Key belongs to an earlier order');
   }
   await enqueueNotifications(transaction, [{ userId: order.chefId, kind: 'order_requested', orderId: order.id }], now);
-  await publishOrderStatuses(transaction, [order]);
   // Last, because every order of the window waits for its row from this statement until the commit.
-  if (!(await reservePortions(transaction, windowId, quantity))) {
+  if (!(await reservePortions(transaction, order, buildStatusMessage(order)))) {
     throw new ApiError('sold_out', `pickup window ${windowId} has fewer than ${quantity} portions left`);
   }
 

@@ -1,6 +1,7 @@
 import type { PaymentMethod } from '@porchplate/contract';
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../infrastructure/database';
+import { EVENT_CHANNEL, type BusMessage } from '../../infrastructure/publish';
 import { selectIsBlocked } from '../blocks/blockCheck';
 import type { ListingRow } from '../listings/tables';
 import { selectUserSummary, type UserSummaryRow } from '../users/summary';
@@ -82,13 +83,19 @@ export function insertOrder(
     .executeTakeFirst();
 }
 
-/** One conditional update, so that simultaneous orders cannot oversell. Returns false when too few portions remain. */
-export async function reservePortions(transaction: Database, windowId: string, quantity: number): Promise<boolean> {
-  const { numUpdatedRows } = await transaction
-    .updateTable('pickupWindows')
-    .set({ portionsTaken: sql`portions_taken + ${quantity}` })
-    .where('id', '=', windowId)
-    .where(sql<boolean>`portions_taken + ${quantity} <= portions`)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0n;
+/**
+ * One conditional update, so that simultaneous orders cannot oversell. It also publishes the message, which saves a
+ * round trip. Returns false when too few portions remain.
+ */
+export async function reservePortions(
+  transaction: Database,
+  { windowId, quantity }: OrderRow,
+  message: BusMessage,
+): Promise<boolean> {
+  const { rows } = await sql`
+    update pickup_windows set portions_taken = portions_taken + ${quantity}
+    where id = ${windowId} and portions_taken + ${quantity} <= portions
+    returning pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(message)})
+  `.execute(transaction);
+  return rows.length > 0;
 }

@@ -1,20 +1,17 @@
 import type { NotificationKind } from '@porchplate/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database';
-import { publishMessages } from '../../infrastructure/publish';
+import { publishMessages, type BusMessage } from '../../infrastructure/publish';
 import { enqueueNotifications } from '../notifications/enqueue';
 import { getPartyIds } from './access';
 import { updateOrders, type OrderUpdate } from './repository';
 import type { OrderRow } from './tables';
 
-export function publishOrderStatuses(transaction: Database, orders: OrderRow[]): Promise<void> {
-  return publishMessages(
-    transaction,
-    orders.map(order => ({
-      userIds: getPartyIds(order),
-      event: { type: 'order.status', payload: { orderId: order.id, status: order.status, version: order.version } },
-    })),
-  );
+export function buildStatusMessage(order: OrderRow): BusMessage {
+  return {
+    userIds: getPartyIds(order),
+    event: { type: 'order.status', payload: { orderId: order.id, status: order.status, version: order.version } },
+  };
 }
 
 /** Every change that a party can see goes through here: it updates the locked orders, raises their version and publishes. */
@@ -32,7 +29,7 @@ export async function reviseOrders(
     version: sql`version + 1`,
     updatedAt: now,
   });
-  await publishOrderStatuses(transaction, revisedOrders);
+  await publishMessages(transaction, revisedOrders.map(buildStatusMessage));
 }
 
 export function notifyCustomers(

@@ -50,7 +50,7 @@ h2 { font-size: 1.0625rem; line-height: 1.3; }
 }
 .button:active { opacity: .8; }
 .map-links { display: flex; gap: .5rem; }
-.map-links .button { flex: 1; margin-top: .5rem; font-size: .875rem; color: var(--primary); background: var(--primary-container); }
+.map-links .button { flex: 1; margin-top: .5rem; padding-inline: .5rem; font-size: .875rem; color: var(--primary); background: var(--primary-container); }
 .meter { height: .375rem; margin-top: .75rem; border-radius: .25rem; background: var(--surface-muted); overflow: hidden; }
 .meter > div { height: 100%; background: var(--brand); }
 .credit { font-size: .75rem; }
