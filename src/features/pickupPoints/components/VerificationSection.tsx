@@ -1,0 +1,113 @@
+import type { PickupPoint } from '@porchplate/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useRequestVerificationMutation } from '../../../api/pickupPoints';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Column, Row } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { Photo } from '../../../components/Photo';
+import { Section } from '../../../components/Section';
+import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
+import { useToast } from '../../../components/Toast';
+import { useErrorToast } from '../../../hooks/useErrorMessage';
+import { RADIUS } from '../../../theme';
+import { RequiredPhotoActions, RequiredPhotoField } from '../../handoff/components/RequiredPhotoField';
+import { useRequiredPhoto } from '../../handoff/hooks/useRequiredPhoto';
+import { VerificationTag } from './VerificationTag';
+
+function VerificationForm({ pickupPointId, onDone }: { pickupPointId: string; onDone(): void }): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const photo = useRequiredPhoto('verification');
+  const [requestVerification] = useRequestVerificationMutation();
+
+  async function sendRequest(): Promise<void> {
+    try {
+      await requestVerification({ pickupPointId, photoId: await photo.uploadPhoto() }).unwrap();
+      showToast({ kind: 'success', message: t('pickupPoints.verification.sent') });
+      onDone();
+    } catch (error) {
+      showError(error);
+    }
+  }
+
+  return (
+    <>
+      <RequiredPhotoField
+        photo={photo}
+        instruction={t('pickupPoints.verification.instructions')}
+        accessibilityLabel={t('pickupPoints.verification.photo')}
+      />
+      <RequiredPhotoActions photo={photo} submitLabel={t('pickupPoints.verification.send')} onSubmit={sendRequest} />
+    </>
+  );
+}
+
+export function VerificationSection({
+  point,
+  isPinChanged,
+}: {
+  point: PickupPoint;
+  isPinChanged: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { verification } = point;
+  const canRequest = verification === 'none' || verification === 'rejected';
+
+  return (
+    <Section title={t('pickupPoints.verification.title')}>
+      <Card>
+        <Row gap="md" align="flex-start">
+          <Column isFlexible gap="sm" align="flex-start">
+            <VerificationTag status={verification} />
+            <Text variant="detail" color="textMuted">
+              {canRequest && isPinChanged
+                ? t('pickupPoints.verification.saveFirst')
+                : t(`pickupPoints.verification.${verification}.description`)}
+            </Text>
+          </Column>
+          {point.verificationPhotoUrl && (
+            <Photo
+              url={point.verificationPhotoUrl}
+              size="thumbnail"
+              isPrivate
+              accessibilityLabel={t('pickupPoints.verification.photo')}
+              style={styles.photo}
+            />
+          )}
+        </Row>
+        {point.rejectionReason && (
+          <Notice
+            tone="danger"
+            icon="message-alert-outline"
+            title={t('pickupPoints.verification.reason')}
+            message={point.rejectionReason}
+          />
+        )}
+        {canRequest && (
+          <Button
+            label={t(
+              verification === 'none' ? 'pickupPoints.verification.request' : 'pickupPoints.verification.requestAgain',
+            )}
+            icon="camera-outline"
+            variant="tonal"
+            size="small"
+            isDisabled={isPinChanged}
+            onPress={() => setIsSheetOpen(true)}
+            requiresConnection
+          />
+        )}
+      </Card>
+      <Sheet isOpen={isSheetOpen} title={t('pickupPoints.verification.request')} onClose={() => setIsSheetOpen(false)}>
+        <VerificationForm pickupPointId={point.id} onDone={() => setIsSheetOpen(false)} />
+      </Sheet>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { width: 72, height: 72, borderRadius: RADIUS.control } });
