@@ -43,14 +43,13 @@ export const en = {
     groupCount_one: '{{count}} request',
     groupCount_other: '{{count}} requests',
     new: 'New',
-    answerBy: 'Answer by {{time}}',
     showMore: 'Show {{count}} more',
   },
   order: {
     note: 'Note from {{name}}: {{note}}',
     readyAt: 'Ready at {{time}}',
     arrivesEarly: "Arrives about {{duration}} before it's ready",
-    waiting: 'Waiting for their food',
+    checkedInAt: 'Checked in at {{time}}',
     unread_one: '{{count}} new message',
     unread_other: '{{count}} new messages',
   },
@@ -84,7 +83,6 @@ export const en = {
     ready: 'All ready',
     late: 'Running late',
     message: 'Message everyone',
-    options: 'More for {{time}}',
     unanswered: '{{count}} not accepted yet',
     showFinished: 'Show {{count}} finished',
     confirmReady: {
@@ -116,6 +114,7 @@ export const en = {
     message_other: 'Message sent for {{count}} orders',
     skipped: 'Skipped {{count}} {{reason}}: {{names}}.',
     moreNames: '{{names}} and {{count}} more',
+    newOrder: 'a new order',
     reasons: {
       hasNote: 'with a note for you to read',
       notAccepted: 'not accepted yet',
@@ -172,14 +171,13 @@ export const es: typeof en = {
     groupCount_one: '{{count}} solicitud',
     groupCount_other: '{{count}} solicitudes',
     new: 'Nuevo',
-    answerBy: 'Plazo de respuesta: {{time}}',
     showMore: 'Ver {{count}} más',
   },
   order: {
     note: 'Nota de {{name}}: {{note}}',
     readyAt: 'Listo: {{time}}',
     arrivesEarly: 'Llega unos {{duration}} antes de que esté listo',
-    waiting: 'Está esperando su comida',
+    checkedInAt: 'Llegó: {{time}}',
     unread_one: '{{count}} mensaje nuevo',
     unread_other: '{{count}} mensajes nuevos',
   },
@@ -213,7 +211,6 @@ export const es: typeof en = {
     ready: 'Todo listo',
     late: 'Voy con retraso',
     message: 'Escribir a todos',
-    options: 'Más opciones de {{time}}',
     unanswered: '{{count}} sin aceptar',
     showFinished: 'Ver terminados ({{count}})',
     confirmReady: {
@@ -245,6 +242,7 @@ export const es: typeof en = {
     message_other: 'Mensaje enviado para {{count}} pedidos',
     skipped: 'Sin cambios: {{count}} {{reason}} ({{names}}).',
     moreNames: '{{names}} y {{count}} más',
+    newOrder: 'un pedido nuevo',
     reasons: {
       hasNote: 'con una nota por leer',
       notAccepted: 'sin aceptar',

@@ -1,0 +1,71 @@
+import { createMessageRequestSchema, DELAY_OPTIONS_MINUTES, type PickupSlot } from '@porchplate/contract';
+import { nanoid } from '@reduxjs/toolkit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { Column } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { FormTextField } from '../../../components/TextField';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useSlotAction } from '../hooks/useSlotAction';
+
+interface SlotFormProps {
+  slot: PickupSlot;
+  onDone(): void;
+}
+
+export function SlotDelayForm({ slot, onDone }: SlotFormProps): ReactElement {
+  const { t } = useTranslation();
+  const runSlotAction = useSlotAction(slot.orders);
+  // One key for the life of the form, so that a retry after a lost response delays once.
+  const [idempotencyKey] = useState(nanoid);
+
+  async function delaySlot(delayMinutes: (typeof DELAY_OPTIONS_MINUTES)[number]): Promise<void> {
+    if (await runSlotAction({ action: 'delay', slot, delayMinutes, idempotencyKey })) {
+      onDone();
+    }
+  }
+
+  return (
+    <>
+      <Text color="textMuted">{t('dashboard.slot.delay.message')}</Text>
+      <Column gap="sm">
+        {DELAY_OPTIONS_MINUTES.map(minutes => (
+          <Button
+            key={minutes}
+            label={t('dashboard.slot.delay.option', { count: minutes })}
+            variant="tonal"
+            onPress={() => delaySlot(minutes)}
+            requiresConnection
+          />
+        ))}
+      </Column>
+    </>
+  );
+}
+
+export function SlotMessageForm({ slot, onDone }: SlotFormProps): ReactElement {
+  const { t } = useTranslation();
+  const runSlotAction = useSlotAction(slot.orders);
+  const [idempotencyKey] = useState(nanoid);
+  const { control, handleSubmit } = useSchemaForm(createMessageRequestSchema, { body: '' });
+
+  const submit = handleSubmit(async ({ body }) => {
+    if (await runSlotAction({ action: 'message', slot, body, idempotencyKey })) {
+      onDone();
+    }
+  });
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="body"
+        label={t('dashboard.slot.compose.label')}
+        hint={t('dashboard.slot.compose.hint')}
+        multiline
+      />
+      <Button label={t('dashboard.slot.compose.send')} icon="send" onPress={submit} requiresConnection />
+    </>
+  );
+}
