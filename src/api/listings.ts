@@ -19,7 +19,8 @@ const listingsApi = api.injectEndpoints({
     listOwnListings: build.infiniteQuery<Page<Listing>, void, string>({
       infiniteQueryOptions: CURSOR_PAGING,
       query: ({ pageParam }) => ({ url: '/me/listings', params: toCursorParams(pageParam) }),
-      providesTags: ['Listing'],
+      // OrderList keeps the count of ordered portions current.
+      providesTags: ['Listing', 'OrderList'],
       keepUnusedDataFor: OFFLINE_RETENTION_SEC,
     }),
     createListing: build.mutation<Listing, CreateListingRequest>({
