@@ -48,3 +48,54 @@ test('inbox without notifications', async ({ server, openApp }) => {
   await expect(getText(page, 'All quiet')).toBeVisible();
   await captureState(page, 'inbox-empty');
 });
+
+test('profile setup', async ({ server, openApp }) => {
+  const page = await openApp(await server.createAccount(), { device: { permissions: { camera: 'blocked' } } });
+  await expect(getButton(page, 'Continue')).toBeVisible();
+  await captureState(page, 'profile-setup');
+
+  await getButton(page, 'Add a photo').click();
+  await getButton(page, 'Take a photo').click();
+  await captureState(page, 'photo-source-camera-denied');
+});
+
+test("a customer's profile and settings", async ({ server, openApp }) => {
+  const page = await openApp(await server.createUser(), { device: { permissions: { notifications: 'blocked' } } });
+  await openTab(page, 'Profile');
+  await captureState(page, 'profile-customer');
+
+  await getButton(page, 'About Porchplate').click();
+  await captureState(page, 'about');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Settings').click();
+  await captureState(page, 'settings');
+
+  await page.getByRole('radio', { name: 'Español' }).click();
+  await captureState(page, 'settings-spanish');
+});
+
+test("a chef's profile", async ({ server, openApp }) => {
+  const chef = await server.createUser({
+    displayName: 'Wilhelmina Featherstonehaugh-Cholmondely',
+    isChef: true,
+    paymentMethods: ['cash'],
+  });
+  const page = await openApp(chef, { mode: 'chef' });
+  await openTab(page, 'Profile');
+  await captureState(page, 'profile-chef');
+
+  await getButton(page, 'Edit profile').click();
+  await page.getByLabel('Display name').fill('W');
+  await getButton(page, 'Save').click();
+  await captureState(page, 'profile-edit');
+
+  await getButton(page, 'Back').click();
+  await captureState(page, 'discard-changes');
+});
+
+test('a start without the server', async ({ server, openApp }) => {
+  const page = await openApp(await server.createUser(), { device: { isOnline: false } });
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureState(page, 'start-error');
+});

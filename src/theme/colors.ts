@@ -16,7 +16,7 @@ export const LIGHT_COLORS = {
   text: '#1E2329',
   textMuted: '#5E6770',
   border: '#E4E1DC',
-  fieldBorder: '#8C9198',
+  fieldBorder: '#868B92',
   success: '#0B7A43',
   successContainer: '#E5F6EC',
   warning: '#8A5300',
