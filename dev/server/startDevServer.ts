@@ -35,7 +35,8 @@ export async function startDevServer({
   databaseUrl,
   port,
   dataDirectory,
-  region,
+  pbfPath,
+  prepareRegion,
 }: DevServerOptions): Promise<DevServer> {
   await createDatabaseIfMissing(databaseUrl);
   await migrateDatabase(databaseUrl, MIGRATION_DIRECTORY);
