@@ -1,4 +1,4 @@
-import { expect, getButton, getText, openTab } from './fixtures';
+import { expect, getButton, getText } from './fixtures';
 
 /** Opens the customer's only active order from the bar on Discover. */
 export async function openCustomerOrder(page) {
@@ -6,10 +6,9 @@ export async function openCustomerOrder(page) {
   await expect(getButton(page, 'More options')).toBeVisible();
 }
 
-/** Opens an order from the notification with this text, for either party. */
-export async function openOrderFromInbox(page, notificationText: string | RegExp) {
-  await openTab(page, 'Inbox');
-  await getText(page, notificationText).first().click();
+/** Opens the chef's only order from Today. */
+export async function openChefOrder(page) {
+  await getButton(page, /^\d+× .* Sam · /).click();
   await expect(getButton(page, 'More options')).toBeVisible();
 }
 

@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { sql } from 'kysely';
-import pRetry from 'p-retry';
 import { mergeConfig, preview } from 'vite';
 import { createPreviewConfig } from '../../dev/previewConfig';
 import { DEMO_TOWN } from '../../dev/region/demoTown';
@@ -12,6 +10,7 @@ import { dropDatabase, getSiblingDatabaseUrl } from '../../dev/server/databaseAd
 import { startDevServer } from '../../dev/server/startDevServer';
 import { runDueJobs } from '../../server/src/jobs/runDueJobs';
 import { replaceRegion } from '../../server/src/region/importRegion';
+import { deleteUserData } from '../../server/test/deleteUserData';
 
 // One worker's server, database and preview. It answers each command of its parent with one message.
 
@@ -36,10 +35,7 @@ const { context } = server;
 const commands = {
   async reset(startTime: string) {
     await runDueJobs(context);
-    // The running worker can deadlock with the truncation.
-    await pRetry(() => sql`truncate accounts, users, sign_in_codes, rate_limits cascade`.execute(context.database), {
-      retries: 3,
-    });
+    await deleteUserData(context.database);
     context.clock.offsetSec = (Date.parse(startTime) - Date.now()) / 1000;
     context.mailer.mails = [];
     context.pushSender.pushes = [];

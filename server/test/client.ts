@@ -3,20 +3,12 @@ import { serverUrl } from './testServer';
 
 /** An HTTP client that resolves for every status. */
 export function createClient(token?: string, baseURL = serverUrl) {
-  const client = axios.create({
+  return axios.create({
     baseURL,
     proxy: false,
     validateStatus: () => true,
     headers: token ? { authorization: `Bearer ${token}` } : {},
   });
-  // axios labels a POST without data as a form, which the server refuses.
-  client.interceptors.request.use(config => {
-    if (config.data === undefined) {
-      config.headers.setContentType(false);
-    }
-    return config;
-  });
-  return client;
 }
 
 export const anonymous = createClient();

@@ -20,6 +20,7 @@ import { createPhotoStore } from '../src/infrastructure/photoStore';
 import { addMinutes } from '../src/infrastructure/time';
 import { runDueJobs } from '../src/jobs/runDueJobs';
 import { createValhallaRouter } from '../src/modules/routing/valhallaRouter';
+import { deleteUserData } from './deleteUserData';
 
 // Importing this module gives the test file its own server and database. Each test starts with no accounts.
 
@@ -80,7 +81,7 @@ export async function listNotificationKinds(userId: string) {
 }
 
 beforeEach(async () => {
-  await pool.query('truncate accounts, users, sign_in_codes, rate_limits, graphile_worker._private_jobs cascade');
+  await deleteUserData(context.database);
   context.clock.offsetSec = 0;
   context.mailer.mails = [];
   context.pushSender.pushes = [];
