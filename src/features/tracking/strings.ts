@@ -97,7 +97,6 @@ export const en = {
     lateMessage: "Pickup ends at {{endTime}} and you'd get there about {{arrivalTime}}. Let {{name}} know.",
   },
   chefNotices: {
-    note: 'Note from {{name}}',
     early: '{{name}} will arrive about {{duration}} before the food is ready.',
     answerBy: 'Without an answer, this request is cancelled ({{deadline}}).',
     revokedTitle: 'This order has no pickup point',
@@ -265,7 +264,6 @@ export const es: typeof en = {
     lateMessage: 'La recogida termina a las {{endTime}} y llegarías hacia las {{arrivalTime}}. Avisa a {{name}}.',
   },
   chefNotices: {
-    note: 'Nota de {{name}}',
     early: '{{name}} llegará aproximadamente {{duration}} antes de que la comida esté lista.',
     answerBy: 'Sin respuesta, esta solicitud se cancela ({{deadline}}).',
     revokedTitle: 'Este pedido no tiene punto de recogida',

@@ -2,7 +2,6 @@ import { calculateDistanceMeters, LIMITS, type Order, type Position } from '@por
 
 const MINUTE_MS = 60_000;
 const IMMINENT_LEAD_TIME_MS = 12 * 60 * MINUTE_MS;
-const EARLY_ARRIVAL_MARGIN_MS = 2 * MINUTE_MS;
 
 export type DepartureAdvice =
   { type: 'leave_by'; departureTime: Date } | { type: 'leave_now' } | { type: 'late'; arrivalTime: Date };
@@ -28,15 +27,6 @@ export function getDepartureAdvice(order: Order, etaSec: number, now: Date): Dep
   return departureTimeMs <= now.getTime()
     ? { type: 'leave_now' }
     : { type: 'leave_by', departureTime: new Date(departureTimeMs) };
-}
-
-/** How long the customer would wait for the food. Null when it is ready or the wait is under EARLY_ARRIVAL_MARGIN_MS. */
-export function getEarlyArrivalSec(order: Order, etaSec: number, now: Date): number | null {
-  if (order.status === 'ready' || !order.readyAt) {
-    return null;
-  }
-  const waitMs = Date.parse(order.readyAt) - now.getTime() - etaSec * 1000;
-  return waitMs >= EARLY_ARRIVAL_MARGIN_MS ? waitMs / 1000 : null;
 }
 
 /** A position that is less accurate than nearbyRadiusMeters proves no arrival. */

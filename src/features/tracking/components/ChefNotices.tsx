@@ -1,20 +1,20 @@
-import { AWAITING_HANDOFF_STATUSES, OPEN_ORDER_STATUSES, type Order } from '@porchplate/contract';
+import { isReadyTimeEditable, OPEN_ORDER_STATUSES, type Order } from '@porchplate/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { useUserName } from '../../../hooks/useUserName';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { OrderNote } from '../../dashboard/components/OrderNote';
+import { calculateEarlyArrivalSec } from '../../dashboard/readyTime';
 import { useCustomerShare } from '../../shares/hooks/useCustomerShare';
-import { getEarlyArrivalSec } from '../tripTiming';
 
 function EarlyArrivalNotice({ order, now }: { order: Order; now: Date }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const name = useUserName()(order.customer);
   const share = useCustomerShare(order);
-  const earlyArrivalSec =
-    share?.state === 'live' && share.etaSec !== null ? getEarlyArrivalSec(order, share.etaSec, now) : null;
+  const earlyArrivalSec = share?.state === 'live' ? calculateEarlyArrivalSec(order, share.etaSec, now) : null;
   if (earlyArrivalSec === null) {
     return null;
   }
@@ -31,7 +31,6 @@ export function ChefNotices({ order, now }: { order: Order; now: Date }): ReactE
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayAndTime } = useFormatters();
-  const name = useUserName()(order.customer);
   const { status, responseDeadline, pickupPointId } = order;
   const isRevoked = order.isPickupPointRevoked && OPEN_ORDER_STATUSES.includes(status);
   const deadline = responseDeadline && formatDayAndTime(responseDeadline, order.timeZone);
@@ -53,20 +52,11 @@ export function ChefNotices({ order, now }: { order: Order; now: Date }): ReactE
           }}
         />
       )}
-      {order.note !== '' && (
-        <Notice
-          tone="warning"
-          icon="note-text-outline"
-          title={t('tracking.chefNotices.note', { name })}
-          message={order.note}
-        />
-      )}
+      <OrderNote order={order} />
       {status === 'requested' && !isRevoked && deadline && (
         <Notice tone="info" icon="timer-sand" message={t('tracking.chefNotices.answerBy', { deadline })} />
       )}
-      {AWAITING_HANDOFF_STATUSES.includes(status) && !order.checkedInAt && (
-        <EarlyArrivalNotice order={order} now={now} />
-      )}
+      {isReadyTimeEditable(status) && !order.checkedInAt && <EarlyArrivalNotice order={order} now={now} />}
     </>
   );
 }
