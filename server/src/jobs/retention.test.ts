@@ -4,6 +4,7 @@ import { anonymous, getBody } from '../../test/client';
 import { createListing, createPickupPoint } from '../../test/factories/listings';
 import { createOrderInStatus } from '../../test/factories/orders';
 import { createPhoto } from '../../test/factories/photos';
+import { insertOrderReport } from '../../test/factories/reportRows';
 import { createChef } from '../../test/factories/users';
 import { advanceMinutes, listNotificationKinds, photoDirectory, pool } from '../../test/testServer';
 
@@ -68,8 +69,8 @@ describe('retention', () => {
   });
 
   it('keeps a handoff photo while its order has an unresolved report', async () => {
-    const { customer, order } = await createOrderInStatus('completed');
-    await getBody(customer.post('/reports', { targetType: 'order', targetId: order.id, category: 'food_safety' }));
+    const { customer, chef, order } = await createOrderInStatus('completed');
+    await insertOrderReport({ customer, chef, order });
 
     await advanceMinutes(31 * DAY_MINUTES);
 
