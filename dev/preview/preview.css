@@ -96,3 +96,8 @@ body,
   margin-top: 8px;
   font: inherit;
 }
+
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}

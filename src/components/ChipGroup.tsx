@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme';
 import { Chip } from './Chip';
-import { Row } from './Layout';
 
 interface ChipGroupProps<Value> {
   options: readonly Value[];
@@ -25,7 +24,7 @@ export function ChipGroup<Value extends string>({
   }
 
   return (
-    <Row isWrapping style={styles.group}>
+    <View style={styles.group}>
       {options.map(option => (
         <Chip
           key={option}
@@ -35,8 +34,10 @@ export function ChipGroup<Value extends string>({
           onPress={() => toggleValue(option)}
         />
       ))}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ group: { rowGap: SPACING.xs / 2 } });
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs / 2 },
+});
