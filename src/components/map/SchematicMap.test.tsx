@@ -9,8 +9,8 @@ import { SchematicMap } from './SchematicMap';
 const PIN = { lat: 44, lng: -120 };
 const PIN_MARKER = { id: 'pin', kind: 'pin', coordinates: PIN, accessibilityLabel: 'Pickup point' };
 
-// 576 m over the 288 points inside the frame's padding: 2 m a point.
-const CAMERA = { key: 'first', points: [PIN], minSpanMeters: 576 };
+// 448 m over the 224 points between the frame's margins: 2 m a point.
+const CAMERA = { key: 'first', points: [PIN], minSpanMeters: 448 };
 
 /** Renders a map of 400 by 400 points, and returns a function that changes its props. */
 function renderMap(initialProps = {}) {

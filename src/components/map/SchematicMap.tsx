@@ -5,6 +5,7 @@ import type { MapCamera, MapViewProps } from '../../services/mapTypes';
 import { createStyles } from '../../theme';
 import { SchematicControls } from './SchematicControls';
 import { SchematicLayers } from './SchematicLayers';
+import { SchematicLegend } from './SchematicLegend';
 import { SchematicMarker } from './SchematicMarker';
 import { useFramedCamera } from './useFramedCamera';
 import {
@@ -19,6 +20,9 @@ import {
 } from './viewport';
 
 const MAX_TAP_DISTANCE = 10;
+const MIN_LEGEND_MAP_WIDTH = 200;
+// Keeps framed markers out from under the zoom buttons.
+const CONTROLS_MARGIN = 32;
 
 function SchematicContent(props: MapViewProps & { layout: LayoutRectangle }): ReactElement {
   const { accessibilityLabel, layout, markers = [], area, route, isInteractive = true, onPress, onMarkerPress } = props;
@@ -28,7 +32,7 @@ function SchematicContent(props: MapViewProps & { layout: LayoutRectangle }): Re
   const [userView, setUserView] = useState<{ camera: MapCamera; viewport: Viewport } | null>(null);
 
   const visibleArea = getVisibleArea(layout, props.insets);
-  const fittedViewport = fitViewport(camera, visibleArea);
+  const fittedViewport = fitViewport(camera, visibleArea, isInteractive ? CONTROLS_MARGIN : 0);
   const hasUserMoved = userView?.camera === camera;
   const viewport = hasUserMoved ? userView.viewport : fittedViewport;
 
@@ -62,6 +66,7 @@ function SchematicContent(props: MapViewProps & { layout: LayoutRectangle }): Re
           <SchematicLayers viewport={viewport} layout={layout} area={area} route={route} />
         </View>
       </GestureDetector>
+      {layout.width >= MIN_LEGEND_MAP_WIDTH && <SchematicLegend viewport={viewport} visibleArea={visibleArea} />}
       <View style={styles.markers}>
         {markers.map(marker => (
           <SchematicMarker
@@ -74,7 +79,6 @@ function SchematicContent(props: MapViewProps & { layout: LayoutRectangle }): Re
       </View>
       {isInteractive && (
         <SchematicControls
-          viewport={viewport}
           visibleArea={visibleArea}
           onZoom={factor => updateViewport(current => zoomViewport(current, factor, getAreaCentre(visibleArea)))}
           onRecentre={hasUserMoved ? () => setUserView(null) : undefined}

@@ -4,6 +4,7 @@ import type { MapCamera } from '../../services/mapTypes';
 export const METERS_PER_LATITUDE_DEGREE = 111_195;
 
 const MAX_FRAME_PADDING = 56;
+const MIN_FRAME_SIZE = 42;
 
 export interface CameraBounds {
   south: number;
@@ -38,5 +39,6 @@ export function getCameraBounds({ points, minSpanMeters }: MapCamera): CameraBou
 
 /** The margin around the bounds that keeps a marker on their edge in view. It shrinks with a small map. */
 export function getFramePadding(visibleWidth: number, visibleHeight: number): number {
-  return Math.max(0, Math.round(Math.min(MAX_FRAME_PADDING, visibleWidth / 6, visibleHeight / 6)));
+  const spareSize = Math.max(0, Math.min(visibleWidth, visibleHeight) - MIN_FRAME_SIZE);
+  return Math.min(MAX_FRAME_PADDING, Math.round(spareSize / 3));
 }

@@ -17,7 +17,7 @@ it('centres the camera between the insets', () => {
 it('keeps a positive scale when the insets cover the whole map', () => {
   const area = getVisibleArea({ width: 400, height: 300 }, { top: 100, bottom: 400 });
 
-  const viewport = fitViewport({ key: 'pin', points: [PIN], minSpanMeters: 320 }, area);
+  const viewport = fitViewport({ key: 'pin', points: [PIN], minSpanMeters: 440 }, area);
 
   expect(viewport.metersPerPoint).toBeCloseTo(10);
 });

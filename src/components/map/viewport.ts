@@ -41,12 +41,13 @@ export function getAreaCentre({ top, width, height }: VisibleArea): ScreenPoint 
   return { x: width / 2, y: top + height / 2 };
 }
 
-export function fitViewport(camera: MapCamera, area: VisibleArea): Viewport {
+/** sideMargin stays free on the left and on the right, in addition to the frame's padding. */
+export function fitViewport(camera: MapCamera, area: VisibleArea, sideMargin = 0): Viewport {
   const { south, west, north, east } = getCameraBounds(camera);
   const origin = { lat: (south + north) / 2, lng: (west + east) / 2 };
   const totalPadding = 2 * getFramePadding(area.width, area.height);
   const metersPerPoint = Math.max(
-    ((east - west) * getMetersPerLongitudeDegree(origin.lat)) / (area.width - totalPadding),
+    ((east - west) * getMetersPerLongitudeDegree(origin.lat)) / (area.width - totalPadding - 2 * sideMargin),
     ((north - south) * METERS_PER_LATITUDE_DEGREE) / (area.height - totalPadding),
     MIN_METERS_PER_POINT,
   );

@@ -6,7 +6,7 @@ import NativeGeolocation, {
 import { AppState, Platform } from 'react-native';
 import type { Unsubscribe } from '../types';
 
-const MAX_POSITION_AGE_MS = 30_000;
+const MAX_POSITION_AGE_MS = 10_000;
 const UPDATE_INTERVAL_MS = 3_000;
 // Android starts its updates asynchronously and never ends them when the stop arrives first.
 const STOP_DELAY_MS = 2_000;
