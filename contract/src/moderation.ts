@@ -39,6 +39,9 @@ export type BadgeProposal = z.infer<typeof badgeProposalSchema>;
 export const queuedReportSchema = reportSchema.extend({ reporter: userSummarySchema, reportedUser: userSummarySchema });
 export type QueuedReport = z.infer<typeof queuedReportSchema>;
 
+export const reportResolutionSchema = z.enum(['dismiss', 'remove_listing', 'remove_rating', 'suspend_user']);
+export type ReportResolution = z.infer<typeof reportResolutionSchema>;
+
 /** A report with its evidence. Evidence that does not apply to the target type is null or empty. */
 export const reportDetailSchema = queuedReportSchema.extend({
   listing: z
@@ -56,11 +59,10 @@ export const reportDetailSchema = queuedReportSchema.extend({
   rating: ratingSchema.nullable(),
   /** Oldest first. */
   messages: z.array(messageSchema),
+  /** The resolutions that would have an effect. */
+  resolutions: z.array(reportResolutionSchema),
 });
 export type ReportDetail = z.infer<typeof reportDetailSchema>;
-
-export const reportResolutionSchema = z.enum(['dismiss', 'remove_listing', 'remove_rating', 'suspend_user']);
-export type ReportResolution = z.infer<typeof reportResolutionSchema>;
 
 export const resolveReportRequestSchema = z.object({
   resolution: reportResolutionSchema,

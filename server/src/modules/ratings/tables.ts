@@ -1,4 +1,4 @@
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 
 export interface RatingTables {
   ratings: {
@@ -12,3 +12,5 @@ export interface RatingTables {
     createdAt: Date;
   };
 }
+
+export type RatingRow = Selectable<RatingTables['ratings']>;

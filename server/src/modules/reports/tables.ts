@@ -1,5 +1,5 @@
 import type { ReportCategory, ReportTargetType } from '@porchplate/contract';
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 
 export interface ReportTables {
   reports: {
@@ -15,3 +15,5 @@ export interface ReportTables {
     resolvedAt: Date | null;
   };
 }
+
+export type ReportRow = Selectable<ReportTables['reports']>;

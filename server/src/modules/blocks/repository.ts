@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import type { Database } from '../../infrastructure/database';
+import type { TimeCursor } from '../../infrastructure/pagination';
+import { selectUserSummary, type UserSummaryRow } from '../users/summary';
+
+export async function insertBlock(database: Database, blockerId: string, blockedId: string, now: Date): Promise<void> {
+  await database
+    .insertInto('blocks')
+    .values({ blockerId, blockedId, createdAt: now })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+export async function deleteBlock(database: Database, blockerId: string, blockedId: string): Promise<void> {
+  await database.deleteFrom('blocks').where('blockerId', '=', blockerId).where('blockedId', '=', blockedId).execute();
+}
+
+/** Most recently blocked first. */
+export function listBlocks(
+  database: Database,
+  blockerId: string,
+  cursor: TimeCursor | undefined,
+  rowCount: number,
+): Promise<{ user: UserSummaryRow; createdAt: Date }[]> {
+  return database
+    .selectFrom('blocks')
+    .select([selectUserSummary('blocks.blockedId').as('user'), 'createdAt'])
+    .where('blockerId', '=', blockerId)
+    .where(sql<boolean>`${cursor ? sql`(created_at, blocked_id) < (${sql.join(cursor)})` : true}`)
+    .orderBy('createdAt', 'desc')
+    .orderBy('blockedId', 'desc')
+    .limit(rowCount)
+    .execute();
+}

@@ -1,0 +1,93 @@
+import type { GrantableBadge } from '@porchplate/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../infrastructure/database';
+import type { TimeCursor } from '../../infrastructure/pagination';
+import type { Tables } from '../../infrastructure/tables';
+import { selectIsAccountActive } from '../orders/repository';
+import { selectHasVerifiedPoint, type UserSummaryRow } from '../users/summary';
+
+const TOP_RATED_MIN_RATER_COUNT = 10;
+const TOP_RATED_MIN_AVERAGE = 4.7;
+
+export interface BadgeHolderRow extends UserSummaryRow {
+  createdAt: Date;
+  hasVerifiedPoint: boolean;
+}
+
+interface UserPage {
+  moderatorId: string;
+  cursor: TimeCursor | undefined;
+  rowCount: number;
+}
+
+type UserQuery = SelectQueryBuilder<Tables, 'users', BadgeHolderRow>;
+
+function selectUsers(database: Database): UserQuery {
+  return database
+    .selectFrom('users')
+    .select(['id', 'displayName', 'photoId', 'badges', 'ratingCount', 'ratingSum', 'createdAt'])
+    .select(selectHasVerifiedPoint('users.id').as('hasVerifiedPoint'))
+    .where('deletedAt', 'is', null);
+}
+
+/** Oldest account first, without moderatorId and suspended users. */
+function selectUserPage(database: Database, { moderatorId, cursor, rowCount }: UserPage): UserQuery {
+  return selectUsers(database)
+    .where('id', '<>', moderatorId)
+    .where(selectIsAccountActive(sql.ref('users.id')))
+    .where(sql<boolean>`${cursor ? sql`(created_at, id) > (${sql.join(cursor)})` : true}`)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .limit(rowCount);
+}
+
+export function lockBadgeHolder(transaction: Database, userId: string): Promise<BadgeHolderRow | undefined> {
+  return selectUsers(transaction).where('id', '=', userId).forNoKeyUpdate().executeTakeFirst();
+}
+
+export async function updateBadges(transaction: Database, userId: string, badges: GrantableBadge[]): Promise<void> {
+  await transaction.updateTable('users').set({ badges }).where('id', '=', userId).execute();
+}
+
+/** searchText is part of a display name, with or without its accents, or a whole e-mail address. */
+export function listMatchingUsers(database: Database, searchText: string, page: UserPage): Promise<BadgeHolderRow[]> {
+  const namePattern = sql`'%' || regexp_replace(fold_display_name(${searchText}), '[\\\\%_]', '\\\\\\&', 'g') || '%'`;
+  return selectUserPage(database, page)
+    .where(
+      sql<boolean>`id in (
+        select id from users where fold_display_name(display_name) like ${namePattern}
+        union select id from accounts where email = lower(${searchText})
+      )`,
+    )
+    .execute();
+}
+
+/**
+ * The average must hold both as the app shows it and with each rater counted once, so that one regular cannot carry
+ * it. A chef whose badge a moderator withdrew is not proposed again.
+ */
+export function listTopRatedCandidates(
+  database: Database,
+  page: UserPage,
+): Promise<(BadgeHolderRow & { raterCount: number })[]> {
+  const raters = sql<{ raterCount: number; average: number }>`lateral (
+    select count(*)::int as rater_count, avg(rater_average) as average from (
+      select avg(stars) as rater_average from ratings
+      where chef_id = users.id and removed_at is null group by customer_id
+    ) as rater
+  )`;
+  return selectUserPage(database, page)
+    .crossJoin(raters.as('raters'))
+    .select('raters.raterCount')
+    .where(sql<boolean>`is_chef and not badges @> '{top_rated}'`)
+    .where('ratingCount', '>=', TOP_RATED_MIN_RATER_COUNT)
+    .where(sql<boolean>`rating_sum >= rating_count * ${TOP_RATED_MIN_AVERAGE}::numeric`)
+    .where('raters.raterCount', '>=', TOP_RATED_MIN_RATER_COUNT)
+    .where('raters.average', '>=', TOP_RATED_MIN_AVERAGE)
+    .where(
+      sql<boolean>`not exists (
+        select from moderation_decisions where subject_id = users.id and action = 'withdraw_badge' and badge = 'top_rated'
+      )`,
+    )
+    .execute();
+}
