@@ -4,7 +4,7 @@ const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 const MIN_SECRET_LENGTH = 32;
 const MIN_SECRET_DISTINCT_CHARACTER_COUNT = 10;
 
-export class ConfigError extends Error {}
+class ConfigError extends Error {}
 
 export function isLoopbackUrl(url: string): boolean {
   return LOOPBACK_HOSTNAMES.includes(new URL(url).hostname);

@@ -24,7 +24,11 @@ export async function findFreePort(): Promise<number> {
   return port;
 }
 
-export function buildEnvironment({ databaseUrl, smtpUrl, dataDirectory }: Record<string, string>) {
+export function buildEnvironment({
+  databaseUrl,
+  smtpUrl,
+  dataDirectory,
+}: Record<'databaseUrl' | 'smtpUrl' | 'dataDirectory', string>) {
   return {
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: 'https://porchplate.example',

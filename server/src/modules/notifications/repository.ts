@@ -27,7 +27,7 @@ export interface NotificationRow {
   cancellation: { actor: OrderActor; reason: string | null } | null;
 }
 
-export interface Recipient {
+interface Recipient {
   email: string;
   language: Language;
   notificationSettings: NotificationSettings;
