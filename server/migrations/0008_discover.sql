@@ -1,11 +1,12 @@
 CREATE EXTENSION IF NOT EXISTS cube;
 
 -- Earth-centred coordinates in metres. Up to 25 km, the straight line is within 2 cm of the great-circle distance.
+-- Adding 360 rounds a subnormal lng to zero, where the product would raise an underflow error.
 CREATE FUNCTION to_earth_position(lat double precision, lng double precision) RETURNS cube
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN cube(ARRAY[
   6371008.8 * cosd(lat) * cosd(lng),
-  6371008.8 * cosd(lat) * sind(lng),
+  6371008.8 * cosd(lat) * sind(lng + 360),
   6371008.8 * sind(lat)
 ]);
 

@@ -109,6 +109,12 @@ describe('Discover paging', () => {
 });
 
 describe('Discover input', () => {
+  it('accepts a subnormal longitude next to a pole', async () => {
+    const response = await searchDiscover(await createCustomer(), { lat: 89.99999999999999, lng: 3e-322 });
+
+    expect(response.status).toBe(200);
+  });
+
   it.each([
     ['lat', 91],
     ['lng', ''],
