@@ -16,7 +16,7 @@ import {
 import { getBoundsCentre, type Bounds } from './geometry';
 import { getBuildDirectory, getBuildsDirectory, readManifest, writeManifest, type RegionManifest } from './manifest';
 import { RegionError } from './regionError';
-import { buildRoadTiles } from './roadTiles';
+import { buildAdminDatabase, buildRoadTiles } from './roadTiles';
 import { loadValhalla } from './valhalla';
 
 interface RegionTarget {
@@ -39,7 +39,7 @@ const BUILD_ID_PATTERN = /^[\da-f-]{36}$/;
 function parseCountryCode(text: string): string {
   const upperCaseText = text.trim().toUpperCase();
   const countryCode = upperCaseText === 'UK' ? 'GB' : upperCaseText;
-  if (!/^[A-Z]{2}$/.test(countryCode) || getCountryName(countryCode, 'en') === countryCode) {
+  if (!/^[A-Z]{2}$/.test(countryCode) || [countryCode, 'Unknown Region'].includes(getCountryName(countryCode, 'en'))) {
     throw new RegionError(`the country must be an ISO 3166-1 alpha-2 code such as US, received "${text}"`);
   }
   return countryCode;
@@ -69,8 +69,8 @@ async function createBuild(client: pg.Client, options: BuildOptions): Promise<Re
       : `Skipping the road tiles: Valhalla does not load on ${process.platform} ${process.arch}`,
   );
   const abortController = new AbortController();
-  const { signal } = abortController;
-  const tileBuild = hasRoadTiles ? buildRoadTiles({ pbfPath, buildDirectory, countryCode, signal }) : undefined;
+  const tileOptions = { pbfPath, buildDirectory, countryCode, signal: abortController.signal };
+  const tileBuild = hasRoadTiles ? buildAdminDatabase(tileOptions).then(() => buildRoadTiles(tileOptions)) : undefined;
   const tileBuildEnd = Promise.allSettled([tileBuild]);
   try {
     // A damaged extract fails both steps, and this one has the clearer message.

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@porchplate/contract';
 import { findEnclosingArea, type Area } from '../modules/geocoding/areas';
+import { splitFoldedWords } from '../modules/geocoding/words';
 import type { ExtractPlace } from './extract';
 import { getTownRadiusMeters, listLocalityKeys } from './nameRows';
 
@@ -31,12 +32,17 @@ export function getRadiusMeters(place: ExtractPlace): number | undefined {
   return place.kind === 'town' ? getTownRadiusMeters(getPopulation(place)) : undefined;
 }
 
+function listAreaKeys({ name, alternativeNames, kind }: ExtractPlace): string[] {
+  const words = splitFoldedWords(name);
+  // "San Francisco" is also typed as "SF".
+  const initials = kind === 'town' && words.length > 1 ? [words.map(word => word[0]).join('')] : [];
+  return [...[name, ...alternativeNames].flatMap(listLocalityKeys), ...initials];
+}
+
 export function createLocalityFinder(places: ExtractPlace[]): LocalityFinder {
   const areas = places.flatMap((place): (ExtractPlace & Area & { keys: string[] })[] => {
     const radiusMeters = getRadiusMeters(place);
-    return radiusMeters
-      ? [{ ...place, radiusMeters, keys: [place.name, ...place.alternativeNames].flatMap(listLocalityKeys) }]
-      : [];
+    return radiusMeters ? [{ ...place, radiusMeters, keys: listAreaKeys(place) }] : [];
   });
   const towns = areas.filter(area => area.kind === 'town');
   const neighbourhoods = areas.filter(area => area.kind === 'neighbourhood');

@@ -61,10 +61,13 @@ function listNameParts(words: string[], source: GazetteerSource): [string[], num
     [words.slice(0, endIndex), GENERIC_WORD_PENALTY],
     [words.slice(0, endIndex + 1), GENERIC_WORD_PENALTY],
     [words.slice(firstIndex), GENERIC_WORD_PENALTY],
+    [words.filter(word => !GENERIC_WORDS.has(word)), 2 * GENERIC_WORD_PENALTY],
     [words.slice(firstIndex, endIndex), 2 * GENERIC_WORD_PENALTY],
   ];
   for (let index = firstIndex + 1; index < Math.min(endIndex, firstIndex + 1 + MAX_PARTIAL_NAME_COUNT); index++) {
-    parts.push([words.slice(index), PARTIAL_NAME_PENALTY]);
+    if (!GENERIC_WORDS.has(words[index]!)) {
+      parts.push([words.slice(index), PARTIAL_NAME_PENALTY]);
+    }
   }
   return parts;
 }
@@ -107,10 +110,8 @@ export function listEntryWords({ name, alternativeNames }: GazetteerEntry): stri
 
 /** The keys of a name that is typed after another one, such as the town after a street. */
 export function listLocalityKeys(name: string): string[] {
-  return listSpellings(name).flatMap(words => {
-    const initials = words.length > 1 ? [words.map(word => word[0]).join('')] : [];
-    return [joinSearchKey(words), joinSearchKey(words.filter(word => !GENERIC_WORDS.has(word))), ...initials].filter(
-      Boolean,
-    );
-  });
+  return listSpellings(name)
+    .flatMap(words => [words, words.filter(word => !GENERIC_WORDS.has(word))])
+    .map(joinSearchKey)
+    .filter(Boolean);
 }

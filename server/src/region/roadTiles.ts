@@ -23,7 +23,7 @@ const VALHALLA_COUNTRY_NAMES: Partial<Record<string, string>> = {
   VC: 'Saint Vincent and the Grenadines', VI: 'United States Virgin Islands',
 };
 
-/** A city extract lacks its country's border, without which Valhalla assumes left-hand traffic. This one holds it all. */
+/** A city extract lacks its country's border, without which Valhalla assumes left-hand traffic. This one spans the globe. */
 function createBoundaryXml(countryCode: string): string {
   const countryName = VALHALLA_COUNTRY_NAMES[countryCode] ?? getCountryName(countryCode, 'en');
   // The name tag holds the code, because Valhalla drops a level 2 boundary that is named "France".
@@ -52,24 +52,25 @@ interface RoadTileOptions {
   pbfPath: string;
   buildDirectory: string;
   countryCode: string;
-  signal: AbortSignal;
+  signal?: AbortSignal;
 }
 
-export async function buildRoadTiles({ pbfPath, buildDirectory, countryCode, signal }: RoadTileOptions): Promise<void> {
-  const toolDirectory = await getToolDirectory();
-  const boundaryPath = path.join(buildDirectory, 'boundary.osm');
-  await writeFile(boundaryPath, createBoundaryXml(countryCode));
+async function runTool(toolName: string, toolArguments: string[], options: RoadTileOptions): Promise<void> {
+  const toolPath = path.join(await getToolDirectory(), toolName);
+  const config = JSON.stringify(createValhallaConfig(options.buildDirectory));
+  await runProgram(toolPath, ['--inline-config', config, ...toolArguments], { signal: options.signal }).catch(error => {
+    throw new RegionError(`${toolName} failed (${error.signal ?? error.code}): ${error.stderr}`.trim());
+  });
+}
 
-  async function runTool(toolName: string, ...toolArguments: string[]): Promise<void> {
-    const configArguments = ['--inline-config', JSON.stringify(createValhallaConfig(buildDirectory))];
-    await runProgram(path.join(toolDirectory, toolName), [...configArguments, ...toolArguments], { signal }).catch(
-      error => {
-        throw new RegionError(`${toolName} failed (${error.signal ?? error.code}): ${error.stderr}`.trim());
-      },
-    );
-  }
+export async function buildAdminDatabase(options: RoadTileOptions): Promise<void> {
+  const boundaryPath = path.join(options.buildDirectory, 'boundary.osm');
+  await writeFile(boundaryPath, createBoundaryXml(options.countryCode));
+  await runTool('valhalla_build_admins', [boundaryPath], options);
+}
 
-  await runTool('valhalla_build_admins', boundaryPath);
+/** Reads the admin database of the same build directory. */
+export async function buildRoadTiles(options: RoadTileOptions): Promise<void> {
   const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT);
-  await runTool('valhalla_build_tiles', '--concurrency', String(threadCount), path.resolve(pbfPath));
+  await runTool('valhalla_build_tiles', ['--concurrency', String(threadCount), path.resolve(options.pbfPath)], options);
 }

@@ -1,7 +1,7 @@
 import type { GeocodeResult } from '@porchplate/contract';
 import type { Database } from '../../infrastructure/database';
 import { hasOnlyPostcodeBefore, type NameMatch } from './nameMatches';
-import { isCodeToken, isContextOf, listContextKeys } from './queryContext';
+import { isContextOf, listCodeTokens, listContextKeys } from './queryContext';
 import { isHouseNumberToken, type QueryToken } from './queryParser';
 import { findIntersections, findNearestHouseNumbers } from './repository';
 import type { AddressRow } from './tables';
@@ -38,9 +38,7 @@ export function listEntryCandidates(tokens: QueryToken[], matches: NameMatch[]):
     if (!isStartValid || !isContextOf(entry, trailingTokens)) {
       return [];
     }
-    const unknownTokens = trailingTokens.filter(
-      token => isCodeToken(token) && !listContextKeys(entry).includes(token.text),
-    );
+    const unknownTokens = listCodeTokens(trailingTokens).filter(token => !listContextKeys(entry).includes(token.text));
     const unknownCount = startIndex + unknownTokens.length;
     // A bare number is a name only if nothing else is typed: "24 94110" is not 24th Street.
     if (unknownCount > 0 && tokens.slice(startIndex, endIndex).every(token => /^\d+$/.test(token.text))) {

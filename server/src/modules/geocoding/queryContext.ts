@@ -7,9 +7,15 @@ export function listContextKeys({ contextKeys, countryCode }: NameRow): string[]
   return [...contextKeys.split(','), ...(countryCode ? listCountryKeys(countryCode) : [])];
 }
 
-/** A postcode or a flat number, which the map data often lacks. */
-export function isCodeToken({ text }: QueryToken): boolean {
-  return hasDigit(text) || text.length === 1;
+const MAX_CODE_TOKEN_COUNT = 4;
+
+/** The postcodes and flat numbers among the tokens. The map data often lacks them, so any value passes. */
+export function listCodeTokens(tokens: QueryToken[]): QueryToken[] {
+  const isFlatLetter = (index: number): boolean =>
+    index === tokens.length - 1 || !hasDigit(tokens[index + 1]?.text ?? '');
+  return tokens
+    .filter(({ text }, index) => hasDigit(text) || (text.length === 1 && isFlatLetter(index)))
+    .slice(0, MAX_CODE_TOKEN_COUNT);
 }
 
 /**
@@ -18,10 +24,11 @@ export function isCodeToken({ text }: QueryToken): boolean {
  */
 export function isContextOf(entry: NameRow, trailingTokens: QueryToken[]): boolean {
   const keys = trailingTokens.length > 0 ? listContextKeys(entry) : [];
+  const codeTokens = listCodeTokens(trailingTokens);
   // The starts of keys that the tokens so far can end in. The empty string is the boundary between two keys.
   let keyPrefixes = new Set(['']);
   for (const token of trailingTokens) {
-    const nextPrefixes = new Set(keyPrefixes.has('') && isCodeToken(token) ? [''] : []);
+    const nextPrefixes = new Set(keyPrefixes.has('') && codeTokens.includes(token) ? [''] : []);
     for (const keyPrefix of keyPrefixes) {
       for (const word of [...token.spellings, ...token.corrections]) {
         const text = joinSearchKey([keyPrefix, word]);
@@ -35,7 +42,10 @@ export function isContextOf(entry: NameRow, trailingTokens: QueryToken[]): boole
         }
       }
     }
+    if (nextPrefixes.size === 0) {
+      return false;
+    }
     keyPrefixes = nextPrefixes;
   }
-  return keyPrefixes.size > 0;
+  return true;
 }

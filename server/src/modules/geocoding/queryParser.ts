@@ -1,5 +1,5 @@
 import { CONNECTOR_WORDS, EXPANSIONS, UNIT_WORDS } from './vocabulary';
-import { foldWord, hasDigit, joinSearchKey, splitWords, transliterateWord } from './words';
+import { expandCompoundWord, foldWord, hasDigit, joinSearchKey, splitWords, transliterateWord } from './words';
 
 export interface QueryToken {
   text: string;
@@ -21,8 +21,10 @@ export interface Phrase {
 
 const MAX_TOKEN_COUNT = 20;
 const MAX_PHRASE_TOKEN_COUNT = 8;
-const MAX_SPELLINGS_PER_PHRASE = 60;
-const MAX_PHRASE_COUNT = 600;
+const MAX_HOUSE_NUMBER_TOKEN_COUNT = 3;
+const MAX_SPELLINGS_PER_PHRASE = 100;
+const MAX_PHRASE_COUNT = 400;
+const MAX_START_COUNT = 4;
 
 const UNIT_WORD = `(?:${UNIT_WORDS.join('|')})`;
 const UNIT_NUMBER = String.raw`(?:\d{1,4}-?[a-z]{0,2}|[a-z]-?\d{0,4})`;
@@ -44,9 +46,12 @@ function createToken(word: string): QueryToken {
   const spellings = [text, transliterateWord(word)].flatMap(spelling => [
     spelling,
     ...(EXPANSIONS.get(spelling) ?? []),
-    spelling.replace(/(?<=...)str$/, 'strasse').replace(/(?<=...)pl$/, 'platz'),
+    expandCompoundWord(spelling),
   ]);
-  const ordinals = /^\d{1,3}$/.test(text) ? [formatOrdinal(Number(text))] : [];
+  // "24" and "24t" may both stand for "24th".
+  const ordinal = formatOrdinal(parseInt(text, 10));
+  const ordinals =
+    /^\d{1,3}[stndrh]?$/.test(text) && [...text].every(letter => ordinal.includes(letter)) ? [ordinal] : [];
   return { text, spellings: [...new Set([...spellings, ...ordinals])], corrections: [] };
 }
 
@@ -70,7 +75,8 @@ export function isHouseNumberToken(tokens: QueryToken[], index: number): boolean
 function canStartName(tokens: QueryToken[], index: number): boolean {
   const precedingTokens = tokens.slice(0, index);
   return (
-    precedingTokens.every((_, precedingIndex) => isHouseNumberToken(tokens, precedingIndex)) ||
+    (index <= MAX_HOUSE_NUMBER_TOKEN_COUNT &&
+      precedingTokens.every((_, precedingIndex) => isHouseNumberToken(tokens, precedingIndex))) ||
     CONNECTOR_WORDS.has(precedingTokens.at(-1)?.text ?? '')
   );
 }
@@ -88,7 +94,7 @@ function listPhrasesFrom(tokens: QueryToken[], startIndex: number): Phrase[] {
       ...spellings
         .filter(({ isCorrected }) => !isCorrected)
         .flatMap(({ words }) => token.corrections.map(word => ({ words: [...words, word], isCorrected: true }))),
-    ].slice(0, MAX_SPELLINGS_PER_PHRASE * (offset + 1));
+    ].slice(0, MAX_SPELLINGS_PER_PHRASE);
 
     for (const { words, isCorrected } of spellings) {
       // A number after a name is a house number or a postcode, not an unfinished word.
@@ -103,7 +109,9 @@ function listPhrasesFrom(tokens: QueryToken[], startIndex: number): Phrase[] {
 /** Every way to read a part of the query as a name, shortest first. */
 export function listPhrases(tokens: QueryToken[]): Phrase[] {
   return tokens
-    .flatMap((_, index) => (canStartName(tokens, index) ? listPhrasesFrom(tokens, index) : []))
+    .flatMap((_, index) => (canStartName(tokens, index) ? [index] : []))
+    .slice(0, MAX_START_COUNT)
+    .flatMap(startIndex => listPhrasesFrom(tokens, startIndex))
     .sort((first, second) => first.endIndex - first.startIndex - (second.endIndex - second.startIndex))
     .slice(0, MAX_PHRASE_COUNT);
 }

@@ -1,7 +1,10 @@
 import { toRadians, type Coordinates } from '@porchplate/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database';
-import type { AddressRow, GazetteerSource, IntersectionRow, NameRow } from './tables';
+import type { AddressRow, GazetteerSource, IntersectionRow, NameRow, WordRow } from './tables';
+
+// Long arrays are passed through a subquery, which hides their length from the planner. Given hundreds of keys it
+// chooses a sequential scan or JIT compilation, and either takes over ten times as long as the index probes.
 
 const NAMES_PER_RANGE = 24;
 const KILOMETERS_PER_DEGREE = 111.2;
@@ -34,8 +37,6 @@ export async function findNames(
   const distanceKm = origin
     ? sql`${KILOMETERS_PER_DEGREE}::float8 * (point((lng - ${origin.lng}) * ${Math.cos(toRadians(origin.lat))}, lat) <-> point(0, ${origin.lat}))`
     : sql`case source when 'world' then ${ASSUMED_WORLD_DISTANCE_KM}::float8 else 0 end`;
-  // The subqueries hide the arrays' length from the planner. Its cost estimate for hundreds of ranges would start JIT
-  // compilation, which takes far longer than the query.
   const { rows } = await sql<RankedNameRow>`
     select (key_range.position - 1)::integer as range_index, names.*
     from unnest(
@@ -53,14 +54,13 @@ export async function findNames(
   return rows;
 }
 
-export async function findKnownWords(database: Database, words: string[]): Promise<string[]> {
-  const rows = await database
-    .selectFrom('gazetteerWords')
-    .select('word')
-    .where('word', '=', sql<string>`any(${words})`)
-    .orderBy('source')
-    .execute();
-  return rows.map(row => row.word);
+/** The words that the gazetteer has, the region's first. */
+export async function findKnownWords(database: Database, words: string[]): Promise<WordRow[]> {
+  const { rows } = await sql<WordRow>`
+    select word, source from gazetteer_words
+    where word = any((select ${words}::text[])::text[])
+    order by source`.execute(database);
+  return rows;
 }
 
 export interface AddressRequest {

@@ -1,18 +1,14 @@
 import { calculateDistanceMeters, type GeocodeQuery, type GeocodeResult, type Language } from '@porchplate/contract';
 import type { Database } from '../../infrastructure/database';
 import { findAddressCandidates, findIntersectionCandidates, listEntryCandidates, type Candidate } from './candidates';
+import { addCorrections } from './corrections';
 import { getCountryName } from './countries';
 import { findNameMatches } from './nameMatches';
 import { tokenizeQuery, type QueryToken } from './queryParser';
-import { findKnownWords } from './repository';
-import { listSingleEdits } from './words';
 
 const MAX_RESULT_COUNT = 8;
 /** A candidate this far below the best one is noise beside it. */
 const MAX_SCORE_GAP = 4;
-const CORRECTABLE_WORD = /^(?=.*\D).{2,24}$/;
-const MAX_CORRECTED_TOKEN_COUNT = 8;
-const MAX_CORRECTIONS_PER_TOKEN = 30;
 /** The region and the world list can hold the same town or neighbourhood, with different centres. */
 const DUPLICATE_AREA_METERS = 5_000;
 const DUPLICATE_POINT_METERS = 300;
@@ -24,24 +20,6 @@ async function findCandidates(database: Database, tokens: QueryToken[], query: G
     ...listEntryCandidates(tokens, matches),
     ...(await findIntersectionCandidates(database, tokens, matches)),
   ];
-}
-
-async function addCorrections(database: Database, tokens: QueryToken[]): Promise<QueryToken[]> {
-  const editsByToken = tokens.slice(0, MAX_CORRECTED_TOKEN_COUNT).map(({ text, spellings }) => {
-    // Only "hauptstr" and its long form are edited: an edit of what "st" abbreviates would be a second typo.
-    const typedSpellings = spellings.filter(
-      spelling => spelling.startsWith(text) && (spelling === text || text.length > 5),
-    );
-    return new Set(typedSpellings.filter(spelling => CORRECTABLE_WORD.test(spelling)).flatMap(listSingleEdits));
-  });
-  const knownWords = await findKnownWords(
-    database,
-    editsByToken.flatMap(edits => [...edits]),
-  );
-  return tokens.map((token, index) => {
-    const corrections = new Set(knownWords.filter(word => editsByToken[index]?.has(word)));
-    return { ...token, corrections: [...corrections].slice(0, MAX_CORRECTIONS_PER_TOKEN) };
-  });
 }
 
 function isDuplicate(first: Candidate, second: Candidate): boolean {

@@ -17,6 +17,11 @@ export interface NameRow extends Coordinates {
   radiusMeters: number | null;
 }
 
+export interface WordRow {
+  word: string;
+  source: GazetteerSource;
+}
+
 export interface AddressRow extends Coordinates {
   streetId: number;
   numericPart: number;
@@ -34,7 +39,7 @@ export interface IntersectionRow extends Coordinates {
 
 export interface GeocodingTables {
   gazetteerNames: NameRow;
-  gazetteerWords: { word: string; source: GazetteerSource };
+  gazetteerWords: WordRow;
   gazetteerAddresses: AddressRow;
   gazetteerIntersections: IntersectionRow;
 }

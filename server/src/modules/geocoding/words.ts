@@ -27,6 +27,11 @@ export function transliterateWord(word: string): string {
   return foldWord(word.replace(/[äöüøå]/g, letter => LETTER_DIGRAPHS[letter] ?? letter));
 }
 
+/** "hauptstr" gives "hauptstrasse". */
+export function expandCompoundWord(word: string): string {
+  return word.replace(/(?<=...)str$/, 'strasse').replace(/(?<=...)pl$/, 'platz');
+}
+
 export function splitFoldedWords(text: string): string[] {
   return splitWords(text).map(foldWord);
 }
@@ -48,22 +53,4 @@ export function hasDigit(word: string): boolean {
 export function parseNumericPart(text: string): number | undefined {
   const digits = /\d{1,9}/.exec(text)?.[0];
   return digits === undefined ? undefined : Number(digits);
-}
-
-/** Every word at one deletion, transposition, substitution or insertion of a letter. Digits are never edited. */
-export function listSingleEdits(word: string): string[] {
-  const letters = [...new Set(`abcdefghijklmnopqrstuvwxyz${word.replace(/\d/g, '')}`)];
-  const edits = new Set<string>();
-  for (let index = 0; index <= word.length; index++) {
-    const head = word.slice(0, index);
-    const tail = word.slice(index);
-    letters.forEach(letter => edits.add(head + letter + tail));
-    if (tail && !hasDigit(tail.charAt(0))) {
-      edits.add(head + tail.slice(1));
-      edits.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
-      letters.forEach(letter => edits.add(head + letter + tail.slice(1)));
-    }
-  }
-  edits.delete(word);
-  return [...edits];
 }
