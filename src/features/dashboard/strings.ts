@@ -14,7 +14,7 @@ export const en = {
     close: 'Close search',
     label: 'Pickup code or name',
     emptyTitle: 'No matching order',
-    emptyMessage: 'Search covers this day and all new requests. Check the code, or try another day.',
+    emptyMessage: 'Check the code, or try another day.',
   },
   empty: {
     todayTitle: 'No pickups today',
@@ -81,6 +81,7 @@ export const en = {
     accept: 'Accept all',
     prepare: 'All preparing',
     ready: 'All ready',
+    menu: 'Update everyone',
     late: 'Running late',
     message: 'Message everyone',
     unanswered: '{{count}} not accepted yet',
@@ -142,7 +143,7 @@ export const es: typeof en = {
     close: 'Cerrar la búsqueda',
     label: 'Código o nombre',
     emptyTitle: 'Ningún pedido coincide',
-    emptyMessage: 'Se busca en este día y en todas las solicitudes nuevas. Revisa el código o prueba otro día.',
+    emptyMessage: 'Revisa el código o prueba otro día.',
   },
   empty: {
     todayTitle: 'Hoy no hay recogidas',
@@ -209,6 +210,7 @@ export const es: typeof en = {
     accept: 'Aceptar todo',
     prepare: 'Preparar todo',
     ready: 'Todo listo',
+    menu: 'Avisar a todos',
     late: 'Voy con retraso',
     message: 'Escribir a todos',
     unanswered: '{{count}} sin aceptar',

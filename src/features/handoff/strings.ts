@@ -1,8 +1,8 @@
 export const en = {
   title: 'Hand over',
-  code: 'Ask for this pickup code',
+  code: 'Pickup code',
   amount: 'To collect',
-  instruction: 'Take a photo of the dish as you hand it over. Only you and {{name}} see it.',
+  instruction: 'Check the code and take a photo of the dish. {{name}} sees the photo and confirms.',
   photo: 'Handoff photo',
   submit: 'Handed over',
   done: 'Handed over to {{name}}',
@@ -15,9 +15,9 @@ export const en = {
 
 export const es: typeof en = {
   title: 'Entregar',
-  code: 'Pide este código de recogida',
+  code: 'Código de recogida',
   amount: 'Por cobrar',
-  instruction: 'Haz una foto del plato al entregarlo. Solo la veis tú y {{name}}.',
+  instruction: 'Comprueba el código y haz una foto del plato. {{name}} verá la foto y confirmará.',
   photo: 'Foto de la entrega',
   submit: 'Entregado',
   done: 'Entregado a {{name}}',

@@ -28,7 +28,7 @@ export const en = {
   editor: {
     newTitle: 'New dish',
     editTitle: 'Edit dish',
-    hasErrors: 'Something needs fixing. Check the marked fields.',
+    hasErrors: 'Check the marked fields.',
   },
   noPoint: {
     title: 'First, where do people collect?',
@@ -36,12 +36,12 @@ export const en = {
   },
   fields: {
     name: 'Dish name',
-    namePlaceholder: 'Lasagne al forno',
+    namePlaceholder: 'e.g. Lasagne al forno',
     description: 'Description',
     descriptionPlaceholder: "What's in it, and how big is a portion?",
-    price: 'Price per portion',
+    price: 'Price',
     currency: 'Currency',
-    priceHint: 'Paid to you at pickup.',
+    priceHint: 'Per portion, paid at pickup.',
     pickupPoint: 'Pickup point',
     pointRevoked: "This dish's pickup point was revoked. Choose a new one.",
     pointChanged: "Open orders move to the new point, and we'll tell those customers.",
@@ -67,10 +67,10 @@ export const en = {
     add: 'Add a pickup time',
     copy: 'Copy times from another dish',
     copyTitle: 'Copy pickup times',
-    copyCount_one: '{{count}} pickup time, on {{first}}',
-    copyCount_other: '{{count}} pickup times, from {{first}}',
+    copyCount_one: '{{count}} pickup time: {{first}}',
+    copyCount_other: '{{count}} pickup times. First: {{first}}',
     tooMany: 'A dish can have at most {{count}} upcoming pickup times.',
-    hasOpenOrders: "A pickup time that you removed has open orders, so it's back in the list.",
+    hasOpenOrders: 'Someone has ordered for a time that you removed. Your removed times are back in the list.',
     repeatFailed: "The dish is saved, but its weekly repeats aren't. {{reason}}",
   },
   window: {
@@ -151,7 +151,7 @@ export const es: typeof en = {
   editor: {
     newTitle: 'Nuevo plato',
     editTitle: 'Editar el plato',
-    hasErrors: 'Hay algo que corregir. Revisa los campos marcados.',
+    hasErrors: 'Revisa los campos marcados.',
   },
   noPoint: {
     title: 'Primero, ¿dónde se recoge?',
@@ -159,12 +159,12 @@ export const es: typeof en = {
   },
   fields: {
     name: 'Nombre del plato',
-    namePlaceholder: 'Lasaña al horno',
+    namePlaceholder: 'P. ej., lasaña al horno',
     description: 'Descripción',
     descriptionPlaceholder: '¿Qué lleva y cómo es de grande la ración?',
-    price: 'Precio por ración',
+    price: 'Precio',
     currency: 'Moneda',
-    priceHint: 'Se paga al recoger.',
+    priceHint: 'Por ración, al recoger.',
     pickupPoint: 'Punto de recogida',
     pointRevoked: 'El punto de recogida de este plato se retiró. Elige otro.',
     pointChanged: 'Los pedidos abiertos pasan al punto nuevo, y avisaremos a esos clientes.',
@@ -193,7 +193,7 @@ export const es: typeof en = {
     copyCount_one: '{{count}} horario: {{first}}',
     copyCount_other: '{{count}} horarios. El primero: {{first}}',
     tooMany: 'Un plato puede tener como máximo {{count}} horarios próximos.',
-    hasOpenOrders: 'Un horario que quitaste tiene pedidos abiertos, así que vuelve a estar en la lista.',
+    hasOpenOrders: 'Hay un pedido para un horario que quitaste. Los horarios quitados vuelven a la lista.',
     repeatFailed: 'El plato se ha guardado, pero sus repeticiones semanales no. {{reason}}',
   },
   window: {

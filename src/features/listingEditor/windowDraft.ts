@@ -108,7 +108,9 @@ export function setWindowEnd({ startsAt }: WindowTimes, pickedTime: Date, timeZo
 /** Keeps the local times of an unsaved window when its listing moves to a point in another zone. */
 export function changeTimeZone(draft: WindowDraft, previousZone: string, timeZone: string): WindowDraft {
   const convertTime = (time: string): Moment => moment.tz(time, previousZone).tz(timeZone, true);
-  return draft.id ? draft : { ...draft, ...toWindowTimes(convertTime(draft.startsAt), convertTime(draft.endsAt)) };
+  return draft.id || previousZone === timeZone
+    ? draft
+    : { ...draft, ...toWindowTimes(convertTime(draft.startsAt), convertTime(draft.endsAt)) };
 }
 
 export function findWindowError(

@@ -88,7 +88,6 @@ export const OrderRow = memo(function OrderRow({ order }: { order: Order }): Rea
         {isReadyTimeEditable(order.status) && !order.checkedInAt && <EarlyArrivalTag order={order} />}
         {order.unreadMessageCount > 0 && (
           <Row>
-            {' '}
             <Tag
               tone="primary"
               icon="message-text"

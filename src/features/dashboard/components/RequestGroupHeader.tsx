@@ -5,12 +5,14 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { useErrorToast } from '../../../hooks/useErrorMessage';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useSlotAction } from '../hooks/useSlotAction';
 
 export function RequestGroupHeader({ orders }: { orders: [Order, ...Order[]] }): ReactElement {
   const { t } = useTranslation();
   const { formatWindow } = useFormatters();
+  const showError = useErrorToast();
   const runSlotAction = useSlotAction(orders);
   const [slot] = orders;
 
@@ -27,7 +29,7 @@ export function RequestGroupHeader({ orders }: { orders: [Order, ...Order[]] }):
           label={t('dashboard.slot.accept')}
           variant="tonal"
           size="small"
-          onPress={() => runSlotAction({ action: 'accept', slot })}
+          onPress={() => runSlotAction({ action: 'accept', slot }).catch(showError)}
           requiresConnection
         />
       )}

@@ -2,12 +2,15 @@ import { isReadyTimeEditable, isTransitionAllowed, type OrderStatus, type Pickup
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/Confirm';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { Sheet } from '../../../components/Sheet';
+import { useErrorToast } from '../../../hooks/useErrorMessage';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { SPACING } from '../../../theme';
 import { useSlotAction } from '../hooks/useSlotAction';
 import { SlotDelayForm, SlotMessageForm } from './SlotForms';
 
@@ -16,8 +19,9 @@ export function SlotActions({ slot }: { slot: PickupSlot }): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const isOnline = useIsOnline();
+  const showError = useErrorToast();
   const runSlotAction = useSlotAction(slot.orders);
-  const [openSheet, setOpenSheet] = useState<'delay' | 'message' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'delay' | 'message' | null>(null);
 
   const countOrdersAllowing = (status: OrderStatus): number =>
     slot.orders.filter(order => isTransitionAllowed(order.status, status, 'chef')).length;
@@ -32,7 +36,7 @@ export function SlotActions({ slot }: { slot: PickupSlot }): ReactElement {
       confirmLabel: t('dashboard.slot.confirmReady.confirm'),
     });
     if (isConfirmed) {
-      await runSlotAction({ action: 'ready', slot });
+      await runSlotAction({ action: 'ready', slot }).catch(showError);
     }
   }
 
@@ -43,27 +47,18 @@ export function SlotActions({ slot }: { slot: PickupSlot }): ReactElement {
         <Button
           {...buttonProps}
           label={t('dashboard.slot.prepare')}
-          onPress={() => runSlotAction({ action: 'prepare', slot })}
+          onPress={() => runSlotAction({ action: 'prepare', slot }).catch(showError)}
         />
       )}
       {readyCount > 0 && <Button {...buttonProps} label={t('dashboard.slot.ready')} onPress={markAllReady} />}
       {slot.orders.some(order => isReadyTimeEditable(order.status)) ? (
-        <Row>
-          <IconButton
-            icon="clock-alert-outline"
-            variant="muted"
-            label={t('dashboard.slot.late')}
-            isDisabled={!isOnline}
-            onPress={() => setOpenSheet('delay')}
-          />
-          <IconButton
-            icon="message-text-outline"
-            variant="muted"
-            label={t('dashboard.slot.message')}
-            isDisabled={!isOnline}
-            onPress={() => setOpenSheet('message')}
-          />
-        </Row>
+        <IconButton
+          icon="dots-horizontal"
+          variant="muted"
+          label={t('dashboard.slot.menu')}
+          isDisabled={!isOnline}
+          onPress={() => setOpenSheet('menu')}
+        />
       ) : (
         <Button
           {...buttonProps}
@@ -72,6 +67,15 @@ export function SlotActions({ slot }: { slot: PickupSlot }): ReactElement {
           onPress={() => setOpenSheet('message')}
         />
       )}
+      <ActionSheet
+        isOpen={openSheet === 'menu'}
+        title={t('dashboard.slot.menu')}
+        onClose={closeSheet}
+        actions={[
+          { icon: 'clock-alert-outline', label: t('dashboard.slot.late'), onPress: () => setOpenSheet('delay') },
+          { icon: 'message-text-outline', label: t('dashboard.slot.message'), onPress: () => setOpenSheet('message') },
+        ]}
+      />
       <Sheet isOpen={openSheet === 'delay'} title={t('dashboard.slot.late')} onClose={closeSheet}>
         <SlotDelayForm slot={slot} onDone={closeSheet} />
       </Sheet>
@@ -82,4 +86,4 @@ export function SlotActions({ slot }: { slot: PickupSlot }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.sm } });

@@ -3,9 +3,11 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { FieldError } from '../../../components/FieldError';
 import { Column } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { FormTextField } from '../../../components/TextField';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSlotAction } from '../hooks/useSlotAction';
 
@@ -16,19 +18,22 @@ interface SlotFormProps {
 
 export function SlotDelayForm({ slot, onDone }: SlotFormProps): ReactElement {
   const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
   const runSlotAction = useSlotAction(slot.orders);
   // One key for the life of the form, so that a retry after a lost response delays once.
   const [idempotencyKey] = useState(nanoid);
+  const [errorMessage, setErrorMessage] = useState<string>();
 
-  async function delaySlot(delayMinutes: (typeof DELAY_OPTIONS_MINUTES)[number]): Promise<void> {
-    if (await runSlotAction({ action: 'delay', slot, delayMinutes, idempotencyKey })) {
-      onDone();
-    }
+  function delaySlot(delayMinutes: (typeof DELAY_OPTIONS_MINUTES)[number]): Promise<void> {
+    return runSlotAction({ action: 'delay', slot, delayMinutes, idempotencyKey }).then(onDone, error =>
+      setErrorMessage(getErrorMessage(error)),
+    );
   }
 
   return (
     <>
       <Text color="textMuted">{t('dashboard.slot.delay.message')}</Text>
+      <FieldError message={errorMessage} />
       <Column gap="sm">
         {DELAY_OPTIONS_MINUTES.map(minutes => (
           <Button
@@ -46,15 +51,16 @@ export function SlotDelayForm({ slot, onDone }: SlotFormProps): ReactElement {
 
 export function SlotMessageForm({ slot, onDone }: SlotFormProps): ReactElement {
   const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
   const runSlotAction = useSlotAction(slot.orders);
   const [idempotencyKey] = useState(nanoid);
-  const { control, handleSubmit } = useSchemaForm(createMessageRequestSchema, { body: '' });
+  const { control, handleSubmit, setError } = useSchemaForm(createMessageRequestSchema, { body: '' });
 
-  const submit = handleSubmit(async ({ body }) => {
-    if (await runSlotAction({ action: 'message', slot, body, idempotencyKey })) {
-      onDone();
-    }
-  });
+  const submit = handleSubmit(({ body }) =>
+    runSlotAction({ action: 'message', slot, body, idempotencyKey }).then(onDone, error =>
+      setError('body', { message: getErrorMessage(error) }),
+    ),
+  );
 
   return (
     <>

@@ -2,24 +2,18 @@ import type { Order } from '@porchplate/contract';
 import { useTranslation } from 'react-i18next';
 import { useRunSlotActionMutation, type SlotAction } from '../../../api/dashboard';
 import { useToast } from '../../../components/Toast';
-import { useErrorToast } from '../../../hooks/useErrorMessage';
 import { describeSkippedOrders } from '../slotActionReport';
 import { useWaitForRefetch } from './useWaitForRefetch';
 
-/** Returns a function that runs an action on the slot of the given orders, reports it, and resolves to its success. */
-export function useSlotAction(orders: Order[]): (slotAction: SlotAction) => Promise<boolean> {
+/** Returns a function that runs an action on the slot of the given orders and reports it. It rejects on a failure. */
+export function useSlotAction(orders: Order[]): (slotAction: SlotAction) => Promise<void> {
   const { t } = useTranslation();
   const showToast = useToast();
-  const showError = useErrorToast();
   const waitForRefetch = useWaitForRefetch();
   const [runSlotAction] = useRunSlotActionMutation();
 
   return async slotAction => {
-    const { data: result, error } = await runSlotAction(slotAction);
-    if (!result) {
-      showError(error);
-      return false;
-    }
+    const result = await runSlotAction(slotAction).unwrap();
     const updatedCount = result.updatedOrderIds.length;
     const summary = t(`dashboard.result.${slotAction.action}`, { count: updatedCount });
     const skipped = describeSkippedOrders(t, result, { orders, isDelay: slotAction.action === 'delay' });
@@ -28,6 +22,5 @@ export function useSlotAction(orders: Order[]): (slotAction: SlotAction) => Prom
       ...(skipped ? { title: summary, message: skipped } : { message: summary }),
     });
     await waitForRefetch();
-    return true;
   };
 }

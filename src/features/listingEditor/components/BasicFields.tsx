@@ -12,7 +12,7 @@ import type { PhotoDraft } from '../../../hooks/usePhotoDraft';
 import { RADIUS, SPACING } from '../../../theme';
 import type { ListingFormControl } from '../listingForm';
 
-const PHOTO_HEIGHT = 156;
+const PHOTO_HEIGHT = 148;
 
 interface PhotoFieldProps {
   control: ListingFormControl;
@@ -85,14 +85,6 @@ export function BasicFields({
           />
         </Column>
       </Row>
-      <FormTextField
-        control={control}
-        name="description"
-        label={t('listingEditor.fields.description')}
-        placeholder={t('listingEditor.fields.descriptionPlaceholder')}
-        isOptional
-        multiline
-      />
     </>
   );
 }
@@ -100,5 +92,5 @@ export function BasicFields({
 const styles = StyleSheet.create({
   photo: { borderRadius: RADIUS.card },
   photoLabel: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
-  currency: { width: '34%' },
+  currency: { width: '38%' },
 });

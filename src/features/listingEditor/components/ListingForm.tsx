@@ -8,6 +8,7 @@ import { FieldError } from '../../../components/FieldError';
 import { Notice } from '../../../components/Notice';
 import { ScreenBody } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
+import { FormTextField } from '../../../components/TextField';
 import { useToast } from '../../../components/Toast';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
@@ -110,6 +111,7 @@ export function ListingForm(props: ListingFormProps): ReactElement {
           <Notice tone="danger" icon="shield-alert-outline" message={t('errors.listing_removed')} />
         )}
         <BasicFields control={control} photo={photo} onNameSubmit={() => form.setFocus('priceMinor')} />
+        <WindowsField control={control} timeZone={timeZone} listing={listing} otherListings={otherListings} />
         <Section title={t('listingEditor.fields.pickupPoint')}>
           {!selectedPoint && (
             <Notice tone="warning" icon="map-marker-off-outline" message={t('listingEditor.fields.pointRevoked')} />
@@ -120,7 +122,14 @@ export function ListingForm(props: ListingFormProps): ReactElement {
             <Notice tone="info" icon="information-outline" message={t('listingEditor.fields.pointChanged')} />
           )}
         </Section>
-        <WindowsField control={control} timeZone={timeZone} listing={listing} otherListings={otherListings} />
+        <FormTextField
+          control={control}
+          name="description"
+          label={t('listingEditor.fields.description')}
+          placeholder={t('listingEditor.fields.descriptionPlaceholder')}
+          isOptional
+          multiline
+        />
         <DeclarationFields control={control} isStored={listing !== undefined} />
         <AdvancedFields control={control} />
         {listing && (

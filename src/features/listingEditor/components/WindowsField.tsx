@@ -93,7 +93,12 @@ export function WindowsField({ control, timeZone, listing, otherListings }: Wind
       count: copies.length,
       first: formatWindow(firstCopy, timeZone),
     });
-    return { label: source.name, description, onPress: () => setDrafts([...drafts, ...copies]) };
+    return {
+      icon: 'content-copy' as const,
+      label: source.name,
+      description,
+      onPress: () => setDrafts([...drafts, ...copies]),
+    };
   });
 
   function setDrafts(newDrafts: WindowDraft[]): void {

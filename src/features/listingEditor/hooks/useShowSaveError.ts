@@ -32,11 +32,12 @@ export function useShowSaveError(
     return t(isPast ? 'listingEditor.window.errors.startInPast' : 'listingEditor.window.errors.startTooLate');
   }
 
-  function restoreOrderedWindows(): void {
+  // The refusal does not name the window, and its order arrived after the form opened.
+  function restoreRemovedWindows(): void {
     const drafts = getValues('windows');
     const removedWindows = listUpcomingWindows(listing?.windows ?? [], clock.now())
       .map(toWindowDraft)
-      .filter(({ id, portionsTaken }) => portionsTaken > 0 && !drafts.some(draft => draft.id === id));
+      .filter(({ id }) => !drafts.some(draft => draft.id === id));
     setValue('windows', sortWindows([...drafts, ...removedWindows]));
   }
 
@@ -52,7 +53,7 @@ export function useShowSaveError(
     } else if (code === 'pickup_point_revoked' || fieldName === 'pickupPointId') {
       setError('pickupPointId', { message });
     } else if (code === 'has_open_orders') {
-      restoreOrderedWindows();
+      restoreRemovedWindows();
       message = t('listingEditor.windows.hasOpenOrders');
       setError('windows', { message });
     } else if (fieldName === 'windows' && draft) {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useRequestVerificationMutation } from '../../../api/pickupPoints';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { FieldError } from '../../../components/FieldError';
 import { Column, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Photo } from '../../../components/Photo';
@@ -12,7 +13,7 @@ import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
-import { useErrorToast } from '../../../hooks/useErrorMessage';
+import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { RADIUS } from '../../../theme';
 import { RequiredPhotoActions, RequiredPhotoField } from '../../handoff/components/RequiredPhotoField';
 import { useRequiredPhoto } from '../../handoff/hooks/useRequiredPhoto';
@@ -21,9 +22,10 @@ import { VerificationTag } from './VerificationTag';
 function VerificationForm({ pickupPointId, onDone }: { pickupPointId: string; onDone(): void }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const showError = useErrorToast();
+  const getErrorMessage = useErrorMessage();
   const photo = useRequiredPhoto('verification');
   const [requestVerification] = useRequestVerificationMutation();
+  const [errorMessage, setErrorMessage] = useState<string>();
 
   async function sendRequest(): Promise<void> {
     try {
@@ -31,7 +33,7 @@ function VerificationForm({ pickupPointId, onDone }: { pickupPointId: string; on
       showToast({ kind: 'success', message: t('pickupPoints.verification.sent') });
       onDone();
     } catch (error) {
-      showError(error);
+      setErrorMessage(getErrorMessage(error));
     }
   }
 
@@ -42,6 +44,7 @@ function VerificationForm({ pickupPointId, onDone }: { pickupPointId: string; on
         instruction={t('pickupPoints.verification.instructions')}
         accessibilityLabel={t('pickupPoints.verification.photo')}
       />
+      <FieldError message={errorMessage} />
       <RequiredPhotoActions photo={photo} submitLabel={t('pickupPoints.verification.send')} onSubmit={sendRequest} />
     </>
   );

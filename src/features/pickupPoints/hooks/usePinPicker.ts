@@ -6,7 +6,7 @@ import type { MapCamera } from '../../../services/mapTypes';
 import { useServices } from '../../../services/ServicesContext';
 
 const MAX_PIN_ACCURACY_METERS = 30;
-const STREET_SPAN_METERS = 250;
+const STREET_SPAN_METERS = 150;
 
 /** An address or a coarse position. It becomes the pin only when the chef confirms it. */
 interface PinSuggestion {
