@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { emailSchema } from '@porchplate/contract';
 import { pino } from 'pino';
-import { ConfigError, exitWithError, readDatabaseUrl, verifySetting } from '../config';
+import { exitWithError, readDatabaseUrl, verifySetting } from '../config';
 import { createDatabase, createPool } from '../infrastructure/database';
 import { setModeratorRole } from '../modules/moderation/role';
 
@@ -12,7 +12,7 @@ function parseArguments(): { email: string; isModerator: boolean } {
   const { withdraw, ...unknownOptions } = values;
   const email = emailSchema.safeParse(positionals[0]).data;
   if (!email || positionals.length > 1 || Object.keys(unknownOptions).length > 0) {
-    throw new ConfigError(USAGE);
+    exitWithError(USAGE);
   }
   return { email, isModerator: !withdraw };
 }
@@ -24,7 +24,7 @@ try {
   const hasAccount = await setModeratorRole(createDatabase(pool), email, isModerator);
   await pool.end();
   if (!hasAccount) {
-    throw new ConfigError(`no account has the address ${email}: its owner must sign in once first`);
+    exitWithError(`no account has the address ${email}: its owner must sign in once first`);
   }
   console.log(`${email} ${isModerator ? 'has' : 'does not have'} the moderator role.`);
 } catch (error) {
