@@ -101,3 +101,8 @@ body,
 div:has(> input[role='switch']) > div:nth-child(2) {
   background-color: #fff !important;
 }
+
+/* A phone's multiline input grows with its text. */
+#root textarea {
+  field-sizing: content;
+}

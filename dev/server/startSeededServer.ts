@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { DEMO_TOWN } from '../region/demoTown';
 import { DEMO_ACCOUNTS } from '../seed/demoAccounts';
@@ -47,6 +48,8 @@ export async function startSeededServer(): Promise<string> {
     prepareRegion: () => prepareRegion(region, DATA_DIRECTORY, DEV_DATABASE_URL),
   });
   server.context.mailer.onSend = mail => console.log(`Mail to ${mail.to}: ${mail.subject}`);
+  // A restart sets an advanced clock back, and so revives windows that the search index has pruned.
+  await sql`select refresh_discover_listing(id) from listings`.execute(server.context.database);
   await seedDemoData(server, SEED_PHOTO_DIRECTORY);
   setInterval(() => addCurrentWindows(server.context).catch(console.error), WINDOW_REFRESH_INTERVAL_MS);
 

@@ -39,7 +39,7 @@ function waitForFrames(page: Page, frameCount: number) {
 async function waitUntilDrawn(page: Page) {
   await page.evaluate(async () => {
     await document.fonts.ready;
-    await Promise.allSettled([...document.images].map(image => image.decode()));
+    await Promise.allSettled([...document.images].map(image => Object.assign(image, { loading: 'eager' }).decode()));
   });
   // Layout listeners, sheets and photo fades each take a few frames.
   await waitForFrames(page, 12);
