@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { withPreparedStatements } from './preparedStatements';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
@@ -10,9 +11,10 @@ const STATEMENT_TIMEOUT_MS = 10_000;
 export type Database = Kysely<Tables>;
 
 // SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, statement timeout), a database that is missing or
-// closed to connections, a serialization failure, a deadlock, and the socket errors of Node.js.
+// closed to connections, a stale prepared statement, a serialization failure, a deadlock,
+// and the socket errors of Node.js.
 const TRANSIENT_ERROR_CODE =
-  /^(08...|3D000|53...|55000|57...|40001|40P01|ECONN\w+|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;
+  /^(08...|0A000|3D000|53...|55000|57...|40001|40P01|ECONN\w+|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)$/;
 // pg raises these without a code.
 const TRANSIENT_ERROR_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .+ is not queryable)/;
@@ -38,5 +40,8 @@ export function createPool(databaseUrl: string, logger: Logger, options: pg.Pool
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
+    plugins: [new CamelCasePlugin()],
+  });
 }
