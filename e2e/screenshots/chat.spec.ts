@@ -55,6 +55,9 @@ test('chat with messages', async ({ server, openApp, advanceMinutes }) => {
   await getButton(page, 'Delete').click();
   await customer.api.post(`/orders/${order.id}/cancel`, { reason: 'My plans changed' });
   await updateDevice(page, { isOnline: true });
+  await getButton(page, 'View order').click();
+  await expect(getText(page, 'Order cancelled')).toBeVisible();
+  await getButton(page, 'Chat with Priya').click();
   await expect(getText(page, /read-only/)).toBeVisible();
   await captureState(page, 'chat-closed');
 });

@@ -17,7 +17,7 @@ export const en = {
     customer: '{{name}} sees where you are and when you will arrive, so your food can be ready on time.',
     chef: '{{name}} sees where you are, which helps at a market or a busy corner.',
     duration: 'For how long?',
-    privacy: 'Only your latest position is kept. It is erased when sharing ends, at the handoff at the latest.',
+    privacy: 'We keep only your latest position, and erase it when sharing ends or the food is handed over.',
     pauses: 'Sharing pauses while you are outside Porchplate.',
     confirm: 'Share until {{time}}',
   },

@@ -1,6 +1,6 @@
 import { calculateDistanceMeters, type Coordinates, type Maneuver, type Route } from '@porchplate/contract';
 
-export interface NextManeuver {
+interface NextManeuver {
   maneuver: Maneuver;
   /** Along the route, from the position to the maneuver. */
   distanceMeters: number;

@@ -3,7 +3,7 @@ import { calculateDistanceMeters, LIMITS, type Order, type Position } from '@por
 const MINUTE_MS = 60_000;
 const IMMINENT_LEAD_TIME_MS = 12 * 60 * MINUTE_MS;
 
-export type DepartureAdvice =
+type DepartureAdvice =
   { type: 'leave_by'; departureTime: Date } | { type: 'leave_now' } | { type: 'late'; arrivalTime: Date };
 
 /** The earliest time at which the food is ready and the window is open. */

@@ -78,5 +78,5 @@ export function ActiveShareCard({ share, recipientName: name, timeZone }: Active
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md, borderRadius: RADIUS.button },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

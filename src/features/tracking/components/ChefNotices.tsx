@@ -8,6 +8,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { OrderNote } from '../../dashboard/components/OrderNote';
 import { calculateEarlyArrivalSec } from '../../dashboard/readyTime';
 import { useCustomerShare } from '../../shares/hooks/useCustomerShare';
+import { useDeadlineText } from '../hooks/useDeadlineText';
 
 function EarlyArrivalNotice({ order, now }: { order: Order; now: Date }): ReactElement | null {
   const { t } = useTranslation();
@@ -30,10 +31,9 @@ function EarlyArrivalNotice({ order, now }: { order: Order; now: Date }): ReactE
 export function ChefNotices({ order, now }: { order: Order; now: Date }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDayAndTime } = useFormatters();
-  const { status, responseDeadline, pickupPointId } = order;
+  const { status, pickupPointId } = order;
   const isRevoked = order.isPickupPointRevoked && OPEN_ORDER_STATUSES.includes(status);
-  const deadline = responseDeadline && formatDayAndTime(responseDeadline, order.timeZone);
+  const deadline = useDeadlineText(order, now);
 
   return (
     <>
@@ -44,7 +44,7 @@ export function ChefNotices({ order, now }: { order: Order; now: Date }): ReactE
           title={t('tracking.chefNotices.revokedTitle')}
           message={[
             t('tracking.chefNotices.revokedMessage'),
-            deadline && t('tracking.notices.deadline', { deadline }),
+            deadline && t('tracking.notices.revokedDeadline', { deadline }),
           ].join(' ')}
           action={{
             label: t('tracking.chefNotices.revokedAction'),
@@ -54,7 +54,7 @@ export function ChefNotices({ order, now }: { order: Order; now: Date }): ReactE
       )}
       <OrderNote order={order} />
       {status === 'requested' && !isRevoked && deadline && (
-        <Notice tone="info" icon="timer-sand" message={t('tracking.chefNotices.answerBy', { deadline })} />
+        <Notice tone="info" icon="timer-sand" message={t('tracking.notices.requestDeadline', { deadline })} />
       )}
       {isReadyTimeEditable(status) && !order.checkedInAt && <EarlyArrivalNotice order={order} now={now} />}
     </>

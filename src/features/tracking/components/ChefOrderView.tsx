@@ -27,7 +27,7 @@ export function ChefOrderView({ order }: { order: Order }): ReactElement {
     <OrderLayout
       order={order}
       role="chef"
-      headline={{ title, detail: isOpen ? `${order.quantity}× ${order.listingName} · ${detail}` : detail }}
+      headline={{ title, detail: isOpen ? `${order.quantity}× ${order.listingName}\n${detail}` : detail }}
       notices={<ChefNotices order={order} now={now} />}
       actions={isOpen ? <ChefOrderActions order={order} /> : null}
     >

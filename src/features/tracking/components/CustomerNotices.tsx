@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { useUserName } from '../../../hooks/useUserName';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { useDeadlineText } from '../hooks/useDeadlineText';
 import type { Trip } from '../hooks/useTrip';
 import { getDepartureAdvice } from '../tripTiming';
 
 export function CustomerNotices({ order, trip, now }: { order: Order; trip: Trip; now: Date }): ReactElement {
   const { t } = useTranslation();
-  const { formatTime, formatDayAndTime } = useFormatters();
+  const { formatTime, formatDistance } = useFormatters();
   const name = useUserName()(order.chef);
-  const { status, timeZone, addedAllergens, responseDeadline } = order;
+  const { status, timeZone, addedAllergens } = order;
   const isRevoked = order.isPickupPointRevoked && OPEN_ORDER_STATUSES.includes(status);
   const advice = trip.route && !order.checkedInAt ? getDepartureAdvice(order, trip.route.durationSec, now) : undefined;
-  const deadline = responseDeadline && formatDayAndTime(responseDeadline, timeZone);
+  const deadline = useDeadlineText(order, now);
 
   return (
     <>
@@ -36,7 +37,7 @@ export function CustomerNotices({ order, trip, now }: { order: Order; trip: Trip
           title={t('tracking.notices.revokedTitle')}
           message={[
             t('tracking.notices.revokedMessage', { name }),
-            deadline && t('tracking.notices.deadline', { deadline }),
+            deadline && t('tracking.notices.revokedDeadline', { deadline }),
           ].join(' ')}
         />
       )}
@@ -48,8 +49,16 @@ export function CustomerNotices({ order, trip, now }: { order: Order; trip: Trip
             t(order.pickupLocation ? 'tracking.notices.requestedExact' : 'tracking.notices.requestedApproximate', {
               name,
             }),
-            deadline && t('tracking.notices.deadline', { deadline }),
+            deadline && t('tracking.notices.requestDeadline', { deadline }),
           ].join(' ')}
+        />
+      )}
+      {trip.isEtaUnavailable && trip.straightLineMeters !== undefined && (
+        <Notice
+          tone="neutral"
+          icon="map-marker-distance"
+          title={t('tracking.trip.etaUnavailable')}
+          message={t('tracking.trip.straightLine', { distance: formatDistance(trip.straightLineMeters) })}
         />
       )}
       {advice?.type === 'late' && (

@@ -58,7 +58,8 @@ export function MapSheetLayout({ renderMap, controls, footer, children }: MapShe
   return (
     <Screen>
       <Column isFlexible style={styles.mapArea}>
-        {renderMap({ top: controlsBottom, bottom: collapsedHeight })}
+        {/* The extra margin is for the pin, which stands above its coordinates. */}
+        {renderMap({ top: controlsBottom + SPACING.lg, bottom: collapsedHeight })}
         <Row style={[styles.controls, { marginTop: controlsTop }]}>
           <BackButton isFloating />
           <Row isFlexible justify="flex-end" style={styles.passThrough}>

@@ -99,7 +99,10 @@ export function OrderLayout({
           <ScreenBody>
             {isOpen ? <Card>{progress}</Card> : <OrderHero order={order} headline={headline} />}
             {notices}
-            <Card>{details}</Card>
+            <Card>
+              {!isOpen && <OrderTimeline status={order.status} />}
+              {details}
+            </Card>
           </ScreenBody>
           {footer && <ScreenFooter>{footer}</ScreenFooter>}
         </Screen>

@@ -17,6 +17,7 @@ const STEP_BY_STATUS: Partial<Record<OrderStatus, (typeof STEPS)[number]>> = {
   preparing: 'preparing',
   ready: 'ready',
   handed_over: 'collected',
+  completed: 'collected',
 };
 
 function StepBar({ index, filledStepCount }: { index: number; filledStepCount: SharedValue<number> }): ReactElement {
@@ -31,7 +32,7 @@ function StepBar({ index, filledStepCount }: { index: number; filledStepCount: S
   );
 }
 
-/** The steps of an order that is under way. A closed order has none. */
+/** The steps of the main flow. An order that left it has none. */
 export function OrderTimeline({ status }: { status: OrderStatus }): ReactElement | null {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
@@ -63,6 +64,7 @@ export function OrderTimeline({ status }: { status: OrderStatus }): ReactElement
               <Text
                 variant={step === currentStep ? 'captionStrong' : 'caption'}
                 color={index < stepNumber ? 'text' : 'textMuted'}
+                numberOfLines={1}
               >
                 {t(`tracking.timeline.${step}`)}
               </Text>

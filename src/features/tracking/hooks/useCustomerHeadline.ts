@@ -12,7 +12,7 @@ export function useCustomerHeadline(order: Order, trip: Trip, now: Date): Headli
   const { formatTime, formatDistance } = useFormatters();
   const name = useUserName()(order.chef);
   const headline = useStatusHeadline(order, 'customer', now);
-  const { route, straightLineMeters } = trip;
+  const { route } = trip;
   const appendDetail = (text: string): string => `${headline.detail} · ${text}`;
 
   if (!trip.destination) {
@@ -24,17 +24,13 @@ export function useCustomerHeadline(order: Order, trip: Trip, now: Date): Headli
   if (trip.isAtDestination) {
     return { ...headline, title: t('tracking.arrival.title') };
   }
-  if (trip.isEtaUnavailable && straightLineMeters !== undefined) {
-    const distance = formatDistance(straightLineMeters);
-    return { ...headline, detail: appendDetail(t('tracking.trip.straightLine', { distance })) };
-  }
   if (!route) {
     return headline;
   }
 
-  const detail = appendDetail(
-    t(`tracking.trip.distance.${trip.mode}`, { distance: formatDistance(route.distanceMeters) }),
-  );
+  const distance = t(`tracking.trip.distance.${trip.mode}`, { distance: formatDistance(route.distanceMeters) });
+  // Non-breaking spaces keep "1.4 km walk" on one line.
+  const detail = appendDetail(distance.replaceAll(' ', '\u00a0'));
   if (!isPickupImminent(order, now)) {
     return { ...headline, detail };
   }

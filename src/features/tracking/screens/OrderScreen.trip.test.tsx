@@ -56,7 +56,8 @@ describe('route', () => {
   it('shows the straight-line distance when routing fails', async () => {
     await renderOrderScreen({}, { route: null });
 
-    expect(await screen.findByText(/1 km in a straight line · ETA unavailable/)).toBeOnTheScreen();
+    expect(await screen.findByText('ETA unavailable')).toBeOnTheScreen();
+    expect(screen.getByText('The pickup point is 1 km away in a straight line.')).toBeOnTheScreen();
   });
 
   it('lists every step on a tap of the next turn', async () => {
@@ -110,6 +111,12 @@ describe('check-in', () => {
     await pressButton('Check in');
 
     expect(await screen.findByText(/^Your pickup time \(Today, 5:30–7:00 PM\) hasn't started/)).toBeOnTheScreen();
+  });
+
+  it('stays available while the point is revoked', async () => {
+    await renderOrderScreen({ isPickupPointRevoked: true, pickupLocation: null });
+
+    expect(screen.getByRole('button', { name: 'Check in' })).toBeEnabled();
   });
 
   it('is sent after the confirmation', async () => {
