@@ -26,10 +26,10 @@ export const en = {
     },
   },
   followed: {
-    title: 'Chefs you follow',
-    listingCount_one: '{{count}} dish on the menu',
-    listingCount_other: '{{count}} dishes on the menu',
-    noListings: 'Nothing on the menu',
+    title: 'Followed chefs',
+    listingCount_one: '{{count}} dish now',
+    listingCount_other: '{{count}} dishes now',
+    noListings: 'No dishes now',
     empty: {
       title: 'No chefs followed yet',
       message: 'Follow a chef you like and hear about their new dishes, at most once a day.',
@@ -66,10 +66,10 @@ export const es: typeof en = {
     },
   },
   followed: {
-    title: 'Chefs que sigues',
-    listingCount_one: '{{count}} plato en el menú',
-    listingCount_other: '{{count}} platos en el menú',
-    noListings: 'Nada en el menú',
+    title: 'Chefs que sigo',
+    listingCount_one: '{{count}} plato ahora',
+    listingCount_other: '{{count}} platos ahora',
+    noListings: 'Sin platos',
     empty: {
       title: 'Aún no sigues a nadie',
       message: 'Sigue a quien te guste y entérate de sus platos nuevos, como mucho una vez al día.',

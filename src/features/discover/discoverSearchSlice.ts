@@ -17,9 +17,17 @@ interface DiscoverSearch {
   typedOrigin: GeocodeResult | null;
   pickupTime: PickupTimeFilter | null;
   query: string;
+  /** Each increment empties the search field, which holds its own text. */
+  queryResetCount: number;
 }
 
-const initialState: DiscoverSearch = { position: null, typedOrigin: null, pickupTime: null, query: '' };
+const initialState: DiscoverSearch = {
+  position: null,
+  typedOrigin: null,
+  pickupTime: null,
+  query: '',
+  queryResetCount: 0,
+};
 
 export const discoverSearchSlice = createSlice({
   name: 'discoverSearch',
@@ -39,6 +47,10 @@ export const discoverSearchSlice = createSlice({
     queryChanged(state, { payload }: PayloadAction<string>) {
       state.query = payload;
     },
+    queryReset(state) {
+      state.query = '';
+      state.queryResetCount += 1;
+    },
   },
   extraReducers: builder => {
     builder.addCase(sessionEnded, () => initialState);
@@ -48,5 +60,6 @@ export const discoverSearchSlice = createSlice({
   },
 });
 
-export const { positionReceived, typedOriginChanged, pickupTimeChanged, queryChanged } = discoverSearchSlice.actions;
+export const { positionReceived, typedOriginChanged, pickupTimeChanged, queryChanged, queryReset } =
+  discoverSearchSlice.actions;
 export const { selectOrigin } = discoverSearchSlice.selectors;

@@ -23,12 +23,10 @@ export function FollowedChefCard({ chef }: { chef: FollowedChef }): ReactElement
   return (
     <Card>
       <Touchable onPress={() => navigation.navigate('ChefProfile', { chefId: chef.id })} style={styles.link}>
-        <Avatar user={chef} size={56} />
+        <Avatar user={chef} size={48} />
         <Column isFlexible gap="xs">
-          <Row isWrapping style={styles.nameLine}>
-            <Text variant="heading">{useUserName()(chef)}</Text>
-            <RatingSummary rating={chef.rating} />
-          </Row>
+          <Text variant="heading">{useUserName()(chef)}</Text>
+          <RatingSummary rating={chef.rating} />
           {chef.bio !== '' && (
             <Text variant="detail" color="textMuted" numberOfLines={2}>
               {chef.bio}
@@ -51,5 +49,4 @@ export function FollowedChefCard({ chef }: { chef: FollowedChef }): ReactElement
 
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  nameLine: { rowGap: 0 },
 });

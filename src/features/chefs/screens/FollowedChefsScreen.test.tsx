@@ -24,7 +24,7 @@ describe('FollowedChefsScreen', () => {
 
     renderScreen(FollowedChefsScreen);
 
-    expect(await screen.findByText('2 dishes on the menu')).toBeOnTheScreen();
+    expect(await screen.findByText('2 dishes now')).toBeOnTheScreen();
   });
 
   it("opens a chef's profile", async () => {

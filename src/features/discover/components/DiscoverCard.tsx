@@ -2,7 +2,7 @@ import type { ListingCard, UserSummary } from '@porchplate/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Badges } from '../../../components/Badges';
 import { Card } from '../../../components/Card';
@@ -20,7 +20,11 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../theme';
 import { hasFewPortions } from '../../listings/windowAvailability';
 import { useCardDistance } from '../hooks/useCardDistance';
 
-const PHOTO_HEIGHT = 168;
+const PHOTO_HEIGHT_RATIO = 0.21;
+
+function usePhotoHeight(): number {
+  return Math.round(useWindowDimensions().height * PHOTO_HEIGHT_RATIO);
+}
 
 /** Lies outside the card's main control, because the name and the badges are controls of their own. */
 function ChefLine({ chef }: { chef: UserSummary }): ReactElement {
@@ -52,12 +56,13 @@ export const DiscoverCard = memo(function DiscoverCard({ card }: { card: Listing
   const navigation = useNavigation();
   const { formatMoney, formatWindow } = useFormatters();
   const distance = useCardDistance(card);
+  const photoHeight = usePhotoHeight();
   const [dietaryTag] = card.dietaryTags;
 
   return (
     <Card isPadded={false}>
       <Touchable onPress={() => navigation.navigate('Listing', { listingId: card.id })}>
-        <DishPhoto name={card.name} photoUrl={card.photoUrl} size="card" height={PHOTO_HEIGHT} />
+        <DishPhoto name={card.name} photoUrl={card.photoUrl} size="card" height={photoHeight} />
         <Column gap="sm" style={styles.facts}>
           <Row justify="space-between" align="flex-start" gap="md">
             <Text variant="heading">{card.name}</Text>
@@ -89,11 +94,12 @@ export const DiscoverCard = memo(function DiscoverCard({ card }: { card: Listing
 });
 
 export function DiscoverSkeleton(): ReactElement {
+  const photoHeight = usePhotoHeight();
   return (
     <Skeleton>
       {Array.from({ length: 2 }, (_, index) => (
         <Card key={index} isPadded={false}>
-          <SkeletonBlock height={PHOTO_HEIGHT} radius={0} />
+          <SkeletonBlock height={photoHeight} radius={0} />
           <Column gap="md" style={styles.skeletonFacts}>
             <SkeletonBlock width="65%" height={18} />
             <SkeletonBlock width="45%" height={22} radius={RADIUS.pill} />

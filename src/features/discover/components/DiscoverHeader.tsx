@@ -70,6 +70,7 @@ function DishSearchField(): ReactElement {
 
 export function DiscoverHeader({ hasLocationProblem, isMapShown, onToggleMap }: DiscoverHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const queryResetCount = useAppSelector(state => state.discoverSearch.queryResetCount);
   return (
     <GradientHeader>
       <Row justify="space-between" gap="md">
@@ -83,7 +84,7 @@ export function DiscoverHeader({ hasLocationProblem, isMapShown, onToggleMap }: 
           />
         )}
       </Row>
-      <DishSearchField />
+      {!hasLocationProblem && <DishSearchField key={queryResetCount} />}
     </GradientHeader>
   );
 }

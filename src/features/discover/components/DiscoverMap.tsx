@@ -11,6 +11,8 @@ import type { DiscoverResults } from '../hooks/useDiscoverResults';
 import { MapResultSheet } from './MapResultSheet';
 
 const MIN_SPAN_METERS = 1200;
+/** The camera frames one of the nearest markers for each such height of the map, so that few overlap. */
+const HEIGHT_PER_FRAMED_MARKER = 56;
 const COLLAPSED_SHEET_RATIO = 0.36;
 /** The sheet's header and one row. */
 const MIN_COLLAPSED_SHEET_HEIGHT = 150;
@@ -34,7 +36,7 @@ export function DiscoverMap({ origin, results }: { origin: Coordinates; results:
       id,
       kind: 'label',
       coordinates: cheapestCard.location,
-      text: count > 1 ? t('discover.map.groupMarker', { count, price }) : price,
+      text: count > 1 ? t('discover.map.groupMarker', { price }) : price,
       accessibilityLabel:
         count > 1
           ? t('discover.map.groupMarkerLabel', { count, price })
@@ -47,7 +49,8 @@ export function DiscoverMap({ origin, results }: { origin: Coordinates; results:
     { id: 'origin', kind: 'position', coordinates: origin, accessibilityLabel: t('discover.map.origin') },
     ...groups.map(createPriceMarker),
   ];
-  const points = markers.map(marker => marker.coordinates);
+  const framedGroupCount = Math.max(1, Math.floor((containerHeight - sheetHeight) / HEIGHT_PER_FRAMED_MARKER));
+  const points = [origin, ...groups.slice(0, framedGroupCount).map(group => group.cheapestCard.location)];
   const camera: MapCamera = {
     key: points.map(formatQueryCoordinates).join(';'),
     points,

@@ -8,7 +8,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useAppDispatch } from '../../../store/hooks';
 import { preferencesChanged } from '../../../store/preferencesSlice';
-import { pickupTimeChanged } from '../discoverSearchSlice';
+import { pickupTimeChanged, queryReset } from '../discoverSearchSlice';
 
 /** Offers the wider distance or the later time that has dishes. */
 export function NoResults({ filters }: { filters: DiscoverFilters }): ReactElement {
@@ -27,7 +27,9 @@ export function NoResults({ filters }: { filters: DiscoverFilters }): ReactEleme
     label: t(`discover.empty.laterTime.${laterPickupTime}`),
     onPress: () => dispatch(pickupTimeChanged(laterPickupTime === 'any' ? null : laterPickupTime)),
   };
-  const originAction = { label: t('discover.empty.changeOrigin'), onPress: () => navigation.navigate('OriginSearch') };
+  const defaultAction = filters.q
+    ? { label: t('common.clearSearch'), onPress: () => dispatch(queryReset()) }
+    : { label: t('discover.empty.changeOrigin'), onPress: () => navigation.navigate('OriginSearch') };
 
   function getMessage(): string {
     if (widerDistanceKm) {
@@ -48,7 +50,7 @@ export function NoResults({ filters }: { filters: DiscoverFilters }): ReactEleme
       illustration={filters.q ? 'search' : 'plate'}
       title={t('discover.empty.title')}
       message={getMessage()}
-      action={widerDistanceAction || laterTimeAction || originAction}
+      action={widerDistanceAction || laterTimeAction || defaultAction}
     >
       {widerDistanceAction && laterTimeAction ? <Button variant="plain" size="small" {...laterTimeAction} /> : null}
     </EmptyState>

@@ -12,9 +12,6 @@ import { DiscoverScreen } from './DiscoverScreen';
 // Each render of a card renders its photo, so the calls count the renders.
 jest.mock('../../../components/DishPhoto', () => ({ DishPhoto: jest.fn(() => null) }));
 
-// The real sheet needs a native scroll view.
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
-
 const NO_ALTERNATIVES = { widerDistanceKm: null, laterPickupTime: null };
 
 function serveCards(cards, alternatives = NO_ALTERNATIVES) {
@@ -61,15 +58,13 @@ describe('DiscoverScreen cards', () => {
   });
 
   it('loads the next page at the end of the list', async () => {
-    mockServer
-      .onGet('/listings')
-      .reply(({ params }) => [
-        200,
-        {
-          first: buildPage([buildListingCard()], 'second'),
-          second: buildPage([buildListingCard({ id: 'listing-2', name: 'Pho' })]),
-        }[params.cursor ?? 'first'],
-      ]);
+    mockServer.onGet('/listings').reply(({ params }) => [
+      200,
+      {
+        first: buildPage([buildListingCard()], 'second'),
+        second: buildPage([buildListingCard({ id: 'listing-2', name: 'Pho' })]),
+      }[params.cursor ?? 'first'],
+    ]);
     renderScreen(DiscoverScreen);
 
     fireEvent(await screen.findByText('Lasagne'), 'endReached');
@@ -99,6 +94,7 @@ describe('DiscoverScreen filters', () => {
 
   it('renders no card again while the user types', async () => {
     await renderWithCards();
+    expect(DishPhoto).toHaveBeenCalled();
     DishPhoto.mockClear();
 
     ['p', 'ph', 'pho'].forEach(text => fireEvent.changeText(screen.getByLabelText('Search dishes or chefs'), text));
@@ -142,6 +138,16 @@ describe('DiscoverScreen without results', () => {
     renderScreen(DiscoverScreen);
 
     expect(await screen.findByText('No dishes near you yet.')).toBeOnTheScreen();
+  });
+
+  it('clears a search that matches nothing', async () => {
+    serveCards([]);
+    renderScreen(DiscoverScreen);
+    fireEvent.changeText(screen.getByLabelText('Search dishes or chefs'), 'zzz');
+
+    await userEvent.press(await screen.findByText('Clear search'));
+
+    expect(await screen.findByLabelText('Search dishes or chefs')).toHaveDisplayValue('');
   });
 
   it.each([
@@ -249,7 +255,7 @@ describe('DiscoverScreen cache', () => {
 
     renderScreen(DiscoverScreen, { actions: [fillCache] });
 
-    expect(await screen.findByText('These are the dishes we saw last')).toBeOnTheScreen();
+    expect(await screen.findByText("We couldn't refresh these dishes")).toBeOnTheScreen();
   });
 });
 

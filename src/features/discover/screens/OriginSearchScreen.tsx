@@ -1,6 +1,7 @@
 import type { GeocodeResult } from '@porchplate/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Screen, ScreenBody } from '../../../components/Screen';
@@ -17,10 +18,14 @@ export function OriginSearchScreen({ navigation }: ScreenProps<'OriginSearch'>):
   const dispatch = useAppDispatch();
   const { permissions } = useServices();
   const origin = useAppSelector(selectOrigin);
+  const currentTypedOrigin = useAppSelector(state => state.discoverSearch.typedOrigin);
   const { problem, requestPosition } = useDevicePosition();
 
   function applyOrigin(typedOrigin: GeocodeResult | null): void {
-    dispatch(typedOriginChanged(typedOrigin));
+    // A change empties the offline cache, which only a new search fills again.
+    if (!shallowEqual(typedOrigin, currentTypedOrigin)) {
+      dispatch(typedOriginChanged(typedOrigin));
+    }
     navigation.goBack();
   }
 

@@ -48,7 +48,7 @@ function ChefRow({ listing: { chef, isChefFollowed } }: { listing: ListingView }
           style={styles.chefLink}
         >
           <Avatar user={chef} />
-          <Column isFlexible>
+          <Column style={styles.chefName}>
             <Text variant="bodyStrong">{name}</Text>
             <RatingSummary rating={chef.rating} />
           </Column>
@@ -65,8 +65,8 @@ export function ListingFacts({ listing }: { listing: ListingView }): ReactElemen
   return (
     <Column gap="md">
       <Column gap="xs">
-        <Row justify="space-between" align="flex-start" gap="md">
-          <Text variant="title" role="heading">
+        <Row justify="space-between" align="flex-start" isWrapping>
+          <Text variant="title" role="heading" style={styles.name}>
             {listing.name}
           </Text>
           <Text variant="title" style={styles.price}>
@@ -84,6 +84,8 @@ export function ListingFacts({ listing }: { listing: ListingView }): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  name: { flexGrow: 1, flexBasis: '60%' },
+  chefName: { flexShrink: 1 },
   price: { flexShrink: 0 },
-  chefLink: { flexDirection: 'row', flexGrow: 1, flexBasis: 150, alignItems: 'center', gap: SPACING.md },
+  chefLink: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACING.md },
 });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { DishPhoto } from '../../../components/DishPhoto';
 import { Column, Row } from '../../../components/Layout';
+import { LightStatusBar } from '../../../components/LightStatusBar';
 import { BackButton } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
 import { createStyles, RADIUS, SCREEN_MARGIN, SPACING } from '../../../theme';
@@ -33,7 +34,13 @@ export function ListingLayout({ listing, isLastFieldFocused, children }: Listing
   return (
     <View style={styles.container}>
       <View style={styles.overlay}>
-        <View style={[styles.statusBarBackdrop, { height: insets.top }, isPhotoVisible && styles.translucent]} />
+        {isPhotoVisible && listing.photoUrl && (
+          <>
+            <LightStatusBar />
+            <View style={styles.photoScrim} />
+          </>
+        )}
+        <View style={[{ height: insets.top }, !isPhotoVisible && styles.solidStatusBar]} />
         <Row justify="space-between" style={[styles.topBar, !isPhotoVisible && styles.solidTopBar]}>
           <BackButton isFloating={isPhotoVisible} />
           {!isPhotoVisible && (
@@ -53,7 +60,6 @@ export function ListingLayout({ listing, isLastFieldFocused, children }: Listing
             isFloating={isPhotoVisible}
           />
         </Row>
-        <ConnectionBanner />
       </View>
       <ScrollView
         ref={scrollViewRef}
@@ -67,6 +73,9 @@ export function ListingLayout({ listing, isLastFieldFocused, children }: Listing
           {children}
         </Column>
       </ScrollView>
+      <View style={styles.banner}>
+        <ConnectionBanner />
+      </View>
     </View>
   );
 }
@@ -75,8 +84,17 @@ const useStyles = createStyles(colors => ({
   container: { flex: 1, backgroundColor: colors.surface },
   overlay: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
   // Keeps the status bar's icons readable over any photo.
-  statusBarBackdrop: { backgroundColor: colors.surface },
-  translucent: { opacity: 0.6 },
+  photoScrim: {
+    position: 'absolute',
+    top: -1,
+    left: 0,
+    right: 0,
+    height: 1,
+    boxShadow: `0 0 48px 44px ${colors.scrim}`,
+  },
+  solidStatusBar: { backgroundColor: colors.surface },
+  // Turns the banner's top margin into a gap above the order bar.
+  banner: { top: -SPACING.sm },
   topBar: { height: TOP_BAR_HEIGHT, paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
   solidTopBar: {
     borderBottomWidth: 1,

@@ -1,23 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { toRequestError } from '../../../api/requestError';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
 import { ScreenFooter } from '../../../components/Screen';
 import { Stepper } from '../../../components/Stepper';
 import { Text } from '../../../components/Text';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { SPACING } from '../../../theme';
 import type { ListingView } from '../hooks/useListing';
 import type { OrderDraft } from '../hooks/useOrderDraft';
 import { getWindowAvailability } from '../windowAvailability';
+import { OrderError } from './OrderError';
 
 const MAX_CAPTION_FONT_SCALE = 1.4;
+/** Below this width, at the default text size, the total would wrap the button's label. */
+const MIN_WIDTH_FOR_TOTAL = 360;
 
 interface OrderBarProps {
   listing: ListingView;
@@ -33,39 +33,22 @@ function Caption({ text }: { text: string }): ReactElement {
   );
 }
 
-function OrderError({ error }: { error: unknown }): ReactElement {
-  const { t } = useTranslation();
-  const message = useErrorMessage()(error);
-  const { code } = toRequestError(error);
-  if (code === 'sold_out') {
-    return (
-      <Notice
-        tone="danger"
-        icon="alert-circle-outline"
-        title={message}
-        message={t('listings.orderBar.soldOutDetail')}
-      />
-    );
-  }
-  return (
-    <Notice tone={code === 'price_changed' ? 'warning' : 'danger'} icon="alert-circle-outline" message={message} />
-  );
-}
-
 export function OrderBar({ listing, isLoaded, draft }: OrderBarProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatWindow } = useFormatters();
   const isOnline = useIsOnline();
+  const { width, fontScale } = useWindowDimensions();
   const { selectedWindow, upcomingWindows, quantity, now } = draft;
   const isOpen = selectedWindow !== undefined && getWindowAvailability(selectedWindow, now) === 'open';
   const total = formatMoney(listing.priceMinor * quantity, listing.currency);
+  const isTotalInLabel = isOpen && width / fontScale >= MIN_WIDTH_FOR_TOTAL;
 
   function getCaption(): string {
     if (!isOnline) {
       return t('listings.orderBar.offline');
     }
     if (isOpen) {
-      return t('listings.orderBar.summary', { window: formatWindow(selectedWindow, listing.timeZone) });
+      return t('listings.orderBar.summary', { window: formatWindow(selectedWindow, listing.timeZone), total });
     }
     const hasOpenWindow = upcomingWindows.some(pickupWindow => getWindowAvailability(pickupWindow, now) === 'open');
     return t(hasOpenWindow ? 'listings.orderBar.chooseWindow' : 'listings.orderBar.noWindow');
@@ -73,7 +56,7 @@ export function OrderBar({ listing, isLoaded, draft }: OrderBarProps): ReactElem
 
   return (
     <ScreenFooter>
-      {draft.error !== undefined && <OrderError error={draft.error} />}
+      {draft.error !== undefined && <OrderError error={draft.error} windowId={selectedWindow?.id} />}
       <Row align="stretch">
         {isOpen && (
           <Stepper
@@ -85,7 +68,9 @@ export function OrderBar({ listing, isLoaded, draft }: OrderBarProps): ReactElem
           />
         )}
         <Button
-          label={isOpen ? t('listings.orderBar.placeOrderWithTotal', { total }) : t('listings.orderBar.placeOrder')}
+          label={
+            isTotalInLabel ? t('listings.orderBar.placeOrderWithTotal', { total }) : t('listings.orderBar.placeOrder')
+          }
           isDisabled={!isOpen || !isLoaded}
           onPress={draft.submit}
           requiresConnection

@@ -26,6 +26,7 @@ function ChatButton({ order }: { order: Order }): ReactElement {
 
 function ActiveFooter({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const chefName = useUserName()(order.chef);
   if (order.status === 'requested') {
     return (
@@ -46,9 +47,12 @@ function ActiveFooter({ order }: { order: Order }): ReactElement {
           </Text>
         </Column>
       ) : (
-        <Text variant="label" color="success">
-          {t('orders.awaitingConfirmation')}
-        </Text>
+        <Button
+          size="small"
+          label={t('orders.reviewHandoff')}
+          onPress={() => navigation.navigate('Order', { orderId: order.id })}
+          style={styles.growing}
+        />
       )}
       <ChatButton order={order} />
     </Row>
