@@ -138,6 +138,7 @@ test('a handoff', async ({ server, openApp }) => {
   });
   const page = await openApp(chef, { mode: 'chef', device: { permissions: { camera: 'blocked' } } });
   await getButton(page, 'Hand over').click();
+  await expect(getButton(page, 'Take a photo')).toBeVisible();
   await captureState(page, 'handoff');
 
   await getButton(page, 'Take a photo').click();

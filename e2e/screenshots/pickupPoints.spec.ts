@@ -54,7 +54,7 @@ test('verification', async ({ server, openApp }) => {
   await captureState(page, 'points');
 
   await getButton(page, /Not approved/).click();
-  await getButton(page, 'Revoke this point').scrollIntoViewIfNeeded();
+  await expect(getButton(page, 'Send a new photo')).toBeVisible();
   await captureState(page, 'point-rejected');
 
   await getButton(page, 'Send a new photo').click();

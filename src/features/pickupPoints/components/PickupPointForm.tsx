@@ -1,7 +1,7 @@
 import { createPickupPointRequestSchema, precisionModeSchema, type PickupPoint } from '@porchplate/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -52,11 +52,14 @@ export function PickupPointForm({ point }: { point?: PickupPoint }): ReactElemen
     precisionMode: point?.precisionMode ?? 'after_accept',
   });
   const { field: precisionMode } = useController({ control, name: 'precisionMode' });
+  // A rejection's notification opens this form, so its reason leads. The section then stays where it is.
+  const [isVerificationFirst] = useState(point?.verification === 'rejected');
   const allowLeaving = useDiscardGuard(formState.isDirty || picker.isPinChanged);
 
   const confirmedPin = picker.suggestion ? null : picker.pin;
   const pinError = t(picker.suggestion ? 'pickupPoints.pin.unconfirmed' : 'pickupPoints.pin.required');
   const moveEffects = point && picker.isPinChanged ? describeMoveEffects(t, point) : '';
+  const verificationSection = point && <VerificationSection point={point} isPinChanged={picker.isPinChanged} />;
 
   function closeEditor(message: string): void {
     showToast({ kind: 'success', message });
@@ -101,6 +104,7 @@ export function PickupPointForm({ point }: { point?: PickupPoint }): ReactElemen
   return (
     <>
       <ScreenBody ref={scrollView}>
+        {isVerificationFirst && verificationSection}
         <PinField picker={picker} error={formState.isSubmitted && !confirmedPin ? pinError : undefined} />
         {point && picker.isPinChanged && (
           <Notice
@@ -145,7 +149,7 @@ export function PickupPointForm({ point }: { point?: PickupPoint }): ReactElemen
             ))}
           </RowGroup>
         </Section>
-        {point && <VerificationSection point={point} isPinChanged={picker.isPinChanged} />}
+        {!isVerificationFirst && verificationSection}
         {point && <RevokeButton point={point} onRevoked={handleRevoked} />}
       </ScreenBody>
       <ScreenFooter>

@@ -16,7 +16,6 @@ import { GeocodeSearch } from '../../discover/components/GeocodeSearch';
 import type { PinPicker } from '../hooks/usePinPicker';
 
 const MAP_HEIGHT = 230;
-const MIN_AREA_RADIUS_METERS = 15;
 
 function PinMap({ picker: { pin, suggestion, camera, setPin } }: { picker: PinPicker }): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +24,7 @@ function PinMap({ picker: { pin, suggestion, camera, setPin } }: { picker: PinPi
 
   if (!camera) {
     return (
-      <Column align="center" justify="center" style={[styles.map, styles.mapSubstitute]}>
+      <Column align="center" justify="center" style={styles.mapSubstitute}>
         <Illustration name="map" size={104} />
       </Column>
     );
@@ -43,14 +42,14 @@ function PinMap({ picker: { pin, suggestion, camera, setPin } }: { picker: PinPi
       accessibilityLabel: t('pickupPoints.pin.suggestion'),
     });
   }
-  const radiusMeters = suggestion?.accuracyMeters ?? MIN_AREA_RADIUS_METERS;
+  const radiusMeters = suggestion?.accuracyMeters;
   return (
     <View style={styles.map}>
       <MapView
         accessibilityLabel={t('pickupPoints.pin.map')}
         camera={camera}
         markers={markers}
-        area={suggestion ? { centre: suggestion.coordinates, radiusMeters } : undefined}
+        area={suggestion && radiusMeters ? { centre: suggestion.coordinates, radiusMeters } : undefined}
         onPress={setPin}
         style={StyleSheet.absoluteFill}
       />
@@ -88,6 +87,14 @@ export function PinField({ picker, error }: { picker: PinPicker; error: string |
         origin={camera?.points[0]}
         onSelect={coordinates => picker.suggestPin({ coordinates })}
       />
+      {locationError && (
+        <Notice
+          tone="warning"
+          icon="map-marker-off-outline"
+          message={t(`pickupPoints.pin.${locationError}`)}
+          action={locationError === 'locationDenied' ? settingsAction : undefined}
+        />
+      )}
       <Card isPadded={false}>
         <PinMap picker={picker} />
         <Column gap="sm" style={styles.controls}>
@@ -121,20 +128,12 @@ export function PinField({ picker, error }: { picker: PinPicker; error: string |
           <FieldError message={error} />
         </Column>
       </Card>
-      {locationError && (
-        <Notice
-          tone="warning"
-          icon="map-marker-off-outline"
-          message={t(`pickupPoints.pin.${locationError}`)}
-          action={locationError === 'locationDenied' ? settingsAction : undefined}
-        />
-      )}
     </Column>
   );
 }
 
 const useStyles = createStyles(colors => ({
   map: { height: MAP_HEIGHT },
-  mapSubstitute: { backgroundColor: colors.illustrationBackdrop },
+  mapSubstitute: { padding: SPACING.lg, backgroundColor: colors.illustrationBackdrop },
   controls: { padding: SPACING.md },
 }));
