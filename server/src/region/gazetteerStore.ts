@@ -22,9 +22,10 @@ export async function readGazetteerFile(buildDirectory: string): Promise<Gazette
   return JSON.parse(content.toString());
 }
 
-/** Runs the callback on a new connection that holds the gazetteer's lock, so that imports run one after another. */
+/** Runs the callback on a new connection that holds the source's lock, so that its imports run one at a time. */
 export async function withGazetteerLock<Result>(
   databaseUrl: string,
+  source: GazetteerSource,
   callback: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
   const client = new pg.Client(databaseUrl);
@@ -32,7 +33,7 @@ export async function withGazetteerLock<Result>(
   client.on('error', () => {});
   await client.connect();
   try {
-    await client.query(`select pg_advisory_lock(hashtext('gazetteer'))`);
+    await client.query('select pg_advisory_lock(hashtext($1))', [`gazetteer:${source}`]);
     return await callback(client);
   } finally {
     // Closing the connection releases the lock and rolls back an unfinished transaction.
@@ -82,7 +83,7 @@ export async function replaceRegionRows(client: pg.Client, gazetteer: Gazetteer)
 
 /** Loads the world's towns unless the database has them. Call it from a command, not from a serving process. */
 export function importWorldTowns(databaseUrl: string): Promise<void> {
-  return withGazetteerLock(databaseUrl, async client => {
+  return withGazetteerLock(databaseUrl, 'world', async client => {
     const { rowCount } = await client.query(`select from gazetteer_names where source = 'world' limit 1`);
     if (rowCount === 0) {
       await client.query('begin');

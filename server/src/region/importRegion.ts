@@ -98,7 +98,7 @@ export async function replaceRegion({ onProgress = () => {}, ...options }: Impor
   const countryCode = parseCountryCode(options.countryCode);
   await mkdir(getBuildsDirectory(regionDirectory), { recursive: true });
 
-  await withGazetteerLock(databaseUrl, async client => {
+  await withGazetteerLock(databaseUrl, 'region', async client => {
     try {
       await client.query('begin');
       const manifest = await createBuild(client, { ...options, countryCode, onProgress });
@@ -113,14 +113,15 @@ export async function replaceRegion({ onProgress = () => {}, ...options }: Impor
 
 /** Replaces the region, and adds the world's towns to a database that lacks them. */
 export async function importRegion(options: ImportRegionOptions): Promise<void> {
-  await replaceRegion(options);
-  options.onProgress?.("Checking the world's towns");
-  await importWorldTowns(options.databaseUrl);
+  const steps = [replaceRegion(options), importWorldTowns(options.databaseUrl)];
+  // Both end before a failure is reported, so that no work outlives the call.
+  await Promise.allSettled(steps);
+  await Promise.all(steps);
 }
 
 /** Loads a region directory that was built earlier, or on another machine, into the database. */
 export async function loadRegion({ regionDirectory, databaseUrl }: RegionTarget): Promise<void> {
-  await withGazetteerLock(databaseUrl, async client => {
+  await withGazetteerLock(databaseUrl, 'region', async client => {
     const manifest = await readManifest(regionDirectory);
     if (!manifest) {
       throw new RegionError(`${regionDirectory} holds no imported region`);

@@ -9,6 +9,8 @@ export interface RouteRequest {
 }
 
 export interface Router {
+  /** Throws routing_unavailable if the queue is full, as calculateRoute would. */
+  assertCapacity(): void;
   /** Rejects with an ApiError whose code is route_not_found or routing_unavailable. */
   calculateRoute(request: RouteRequest): Promise<Route>;
 }

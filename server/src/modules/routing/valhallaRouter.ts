@@ -11,7 +11,7 @@ import type { Router, RouteRequest } from './router';
 import { convertLeg, createValhallaQuery, type ValhallaLeg } from './valhallaTrip';
 
 /** A route occupies a core and one of libuv's 4 threads, which file access and photos also need. */
-const CONCURRENCY = availableParallelism() >= 4 ? 2 : 1;
+const CONCURRENCY = availableParallelism() > 4 ? 2 : 1;
 const MAX_QUEUED_COUNT = 8 * CONCURRENCY;
 const RETRY_AFTER_SEC = 2;
 
@@ -61,13 +61,18 @@ export function createValhallaRouter(regionDirectory: string): Router {
     return convertLeg(leg, timeFactor);
   }
 
+  function assertCapacity(): void {
+    if (runLimited.pendingCount >= MAX_QUEUED_COUNT) {
+      throw new ApiError('routing_unavailable', `${MAX_QUEUED_COUNT} routes are already queued`, {
+        retryAfterSec: RETRY_AFTER_SEC,
+      });
+    }
+  }
+
   return {
+    assertCapacity,
     async calculateRoute(request) {
-      if (runLimited.pendingCount >= MAX_QUEUED_COUNT) {
-        throw new ApiError('routing_unavailable', `${MAX_QUEUED_COUNT} routes are already queued`, {
-          retryAfterSec: RETRY_AFTER_SEC,
-        });
-      }
+      assertCapacity();
       return runLimited(calculateRoute, request);
     },
   };
