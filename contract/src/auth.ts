@@ -7,6 +7,7 @@ export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email
 
 export const signInCodeSchema = z
   .string()
+  .normalize('NFKC')
   .overwrite(text => text.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${LIMITS.signInCodeLength}}$`));
 

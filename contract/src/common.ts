@@ -6,6 +6,11 @@ export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
 export const timestampSchema = z.iso.datetime({ offset: true });
+/** ISO 8601 lets a client omit the seconds. */
+export const inputTimestampSchema = z.union(
+  [timestampSchema, z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute })],
+  'must be an ISO 8601 time with a UTC offset',
+);
 export const noContentSchema = z.undefined();
 export const reasonSchema = createTextSchema(1, LIMITS.reasonMaxLength);
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, pageQuerySchema, timestampSchema } from './common';
+import { idSchema, inputTimestampSchema, pageQuerySchema, timestampSchema } from './common';
 import { coordinatesSchema } from './coordinates';
 import { allergenDeclarationSchema, allergenSchema, dietaryTagSchema } from './dietary';
 import { LIMITS } from './limits';
@@ -60,10 +60,11 @@ export const orderSchema = z.object({
   isPickupPointRevoked: z.boolean(),
   /** Null unless the caller may see the exact pin. */
   pickupLocation: pickupLocationSchema.nullable(),
-  /** The centre of the public area. Null when pickupLocation is set or the point is revoked. */
+  /** The centre of the public area. Null when pickupLocation is set, the point is revoked or the order is closed. */
   approximateLocation: coordinatesSchema.nullable(),
   /** When the system cancels the order if the chef has not answered it or replaced its revoked point. */
   responseDeadline: timestampSchema.nullable(),
+  /** Null until the listing's preparationMinutes or the chef give an estimate. */
   readyAt: timestampSchema.nullable(),
   checkedInAt: timestampSchema.nullable(),
   customerEtaSec: z.number().nullable(),
@@ -101,5 +102,5 @@ export type ListOrdersQuery = z.infer<typeof listOrdersQuerySchema>;
 export const closeOrderRequestSchema = z.object({ reason: createTextSchema(0, LIMITS.reasonMaxLength).nullish() });
 export type CloseOrderRequest = z.infer<typeof closeOrderRequestSchema>;
 
-export const setReadyTimeRequestSchema = z.object({ readyAt: timestampSchema });
+export const setReadyTimeRequestSchema = z.object({ readyAt: inputTimestampSchema });
 export type SetReadyTimeRequest = z.infer<typeof setReadyTimeRequestSchema>;

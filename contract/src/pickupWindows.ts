@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './common';
+import { idSchema, inputTimestampSchema, timestampSchema } from './common';
 import { LIMITS } from './limits';
 
 const MAX_WINDOW_DURATION_MS = LIMITS.maxWindowDurationHours * 3_600_000;
@@ -19,8 +19,8 @@ export type PickupWindow = z.infer<typeof pickupWindowSchema>;
 export const pickupWindowInputSchema = z
   .object({
     id: idSchema.optional(),
-    startsAt: timestampSchema,
-    endsAt: timestampSchema,
+    startsAt: inputTimestampSchema,
+    endsAt: inputTimestampSchema,
     portions: z.int().min(1).max(LIMITS.maxPortions),
   })
   .refine(({ startsAt, endsAt }) => Date.parse(endsAt) > Date.parse(startsAt), {

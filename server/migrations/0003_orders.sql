@@ -27,9 +27,8 @@ CREATE TABLE orders (
   quantity integer NOT NULL CHECK (quantity BETWEEN 1 AND 200),
   note text NOT NULL CHECK (char_length(note) <= 300),
   pickup_code text NOT NULL CHECK (char_length(pickup_code) = 4),
+  -- Null until the listing's preparation minutes or the chef give an estimate.
   ready_at timestamptz,
-  -- False while ready_at only says "as soon as possible", which is no ground for "almost ready".
-  has_ready_estimate boolean NOT NULL DEFAULT false,
   -- The Idempotency-Key of the last pickup slot delay that moved ready_at.
   delay_idempotency_key text,
   checked_in_at timestamptz,

@@ -49,6 +49,14 @@ describe('sign-in codes', () => {
     expect(response.status).toBe(200);
   });
 
+  it('accepts a code typed in full-width digits', async () => {
+    const code = await receiveCode();
+
+    const response = await verifyCode(code.replace(/\d/g, digit => '０１２３４５６７８９'[digit]));
+
+    expect(response.status).toBe(200);
+  });
+
   it('accepts a code once when it is sent twice together', async () => {
     const code = await receiveCode();
 

@@ -1,4 +1,10 @@
-import type { Dashboard, DashboardQuery, Order, PickupSlot } from '@porchplate/contract';
+import {
+  OPEN_ORDER_STATUSES,
+  type Dashboard,
+  type DashboardQuery,
+  type Order,
+  type PickupSlot,
+} from '@porchplate/contract';
 import type { RequestContext } from '../../context';
 import { formatZonedTime } from '../../infrastructure/time';
 import { listOrderDetails } from '../orders/detailsRepository';
@@ -28,8 +34,8 @@ function getSlotKey({ pickupPointId, startsAt, endsAt }: SlotTimes): string {
 
 function toPickupSlot(orders: [Order, ...Order[]]): PickupSlot {
   // A closed order keeps the label that the point had when it closed.
-  const newestOrder = orders.reduce((newest, order) => (order.updatedAt > newest.updatedAt ? order : newest));
-  const { pickupPointId, startsAt, endsAt, pickupLabel, timeZone } = newestOrder;
+  const openOrder = orders.find(order => OPEN_ORDER_STATUSES.includes(order.status));
+  const { pickupPointId, startsAt, endsAt, pickupLabel, timeZone } = openOrder ?? orders[0];
   return {
     pickupPointId,
     startsAt,

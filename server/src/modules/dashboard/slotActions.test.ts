@@ -17,7 +17,7 @@ async function addListing({ chef, pickupPoint }, fields) {
 
 describe('changing the status of a slot', () => {
   it('accepts each dish with its own ready time', async () => {
-    const slot = await createPickupSlot();
+    const slot = await createPickupSlot({ listingFields: { preparationMinutes: 10 } });
     const quick = await addOrder(slot);
     const slow = await addOrder(await addListing(slot, { preparationMinutes: 90 }));
 
@@ -86,17 +86,21 @@ describe('changing the status of a slot', () => {
 
 describe('delaying a slot', () => {
   it.each([
-    [0, '13:20'],
-    [90, '13:50'],
-  ])('by 20 minutes at minute %i moves a ready time of 13:00 to %s', async (minutes, time) => {
-    const slot = await createPickupSlot();
-    const { order } = await addOrder(slot, 'preparing');
-    context.clock.advance(minutes * 60);
+    [0, null, '13:20'],
+    [0, 75, '13:35'],
+    [90, null, '13:50'],
+  ])(
+    'of 13:00 by 20 minutes, at minute %i with preparationMinutes %s, sets readyAt to %s',
+    async (minutes, preparationMinutes, time) => {
+      const slot = await createPickupSlot({ listingFields: { preparationMinutes } });
+      const { order } = await addOrder(slot, 'preparing');
+      context.clock.advance(minutes * 60);
 
-    await postSlotAction(slot, 'delay', { delayMinutes: 20 });
+      await postSlotAction(slot, 'delay', { delayMinutes: 20 });
 
-    expect((await readOrder(slot.chef, order)).readyAt).toBe(`2027-03-01T${time}:00.000+00:00`);
-  });
+      expect((await readOrder(slot.chef, order)).readyAt).toBe(`2027-03-01T${time}:00.000+00:00`);
+    },
+  );
 
   it('applies a repeated request once', async () => {
     const slot = await createPickupSlot();

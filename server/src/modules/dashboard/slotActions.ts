@@ -1,5 +1,4 @@
 import {
-  isReadyTimeEditable,
   isTransitionAllowed,
   OPEN_ORDER_STATUSES,
   type DelaySlotRequest,
@@ -12,9 +11,8 @@ import {
 import type { RequestContext } from '../../context';
 import { createNotFoundError } from '../../infrastructure/apiError';
 import type { Database } from '../../infrastructure/database';
-import { addMinutes } from '../../infrastructure/time';
 import { sendMessages } from '../messages/service';
-import { buildDelayedReadyTime, getLatestReadyTime } from '../orders/readyTime';
+import { buildDelayedReadyTime, isDelayAllowed } from '../orders/readyTime';
 import { isPickupPointRevoked } from '../orders/repository';
 import { notifyCustomers, reviseOrders } from '../orders/revision';
 import { applyStatusChange } from '../orders/statusChange';
@@ -89,12 +87,7 @@ export async function delaySlot(
     const orders = await lockOrdersBefore(transaction, context.userId, slot, 'ready');
     const now = context.clock.now();
     const isAlreadyDelayed = (order: OrderRow): boolean => order.delayIdempotencyKey === idempotencyKey;
-    const canDelay = (order: OrderRow): boolean => {
-      const currentReadyTime = order.readyAt && order.readyAt > now ? order.readyAt : now;
-      return (
-        isReadyTimeEditable(order.status) && addMinutes(currentReadyTime, delayMinutes) <= getLatestReadyTime(order)
-      );
-    };
+    const canDelay = (order: OrderRow): boolean => isDelayAllowed(order, delayMinutes, now);
 
     const eligibleOrders = orders.filter(order => canDelay(order) && !isAlreadyDelayed(order));
     const update = { ...buildDelayedReadyTime(delayMinutes, now), delayIdempotencyKey: idempotencyKey };

@@ -5,12 +5,12 @@ import type { TimeCursor } from '../../infrastructure/pagination';
 import type { Tables } from '../../infrastructure/tables';
 import { selectIsChefAvailable } from '../chefs/availability';
 import type { PickupPointRow } from '../pickupPoints/tables';
-import type { PickupPointSecrets } from '../pickupPoints/visibility';
+import type { PickupPointLocation } from '../pickupPoints/visibility';
 import { selectUserSummary, type UserSummaryRow } from '../users/summary';
 import type { ListingRow } from './tables';
 
 export interface ListingDetailRow
-  extends ListingRow, PickupPointSecrets, Pick<PickupPointRow, 'label' | 'timeZone' | 'verification'> {
+  extends ListingRow, PickupPointLocation, Pick<PickupPointRow, 'label' | 'timeZone' | 'verification'> {
   chef: UserSummaryRow;
   paymentMethods: PaymentMethod[];
   isChefFollowed: boolean;

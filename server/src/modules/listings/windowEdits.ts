@@ -33,6 +33,13 @@ export function assertStartAllowed(startsAt: Date, field: string, now: Date): vo
   }
 }
 
+// An end in the past would shorten the no-show timeout of the window's open orders.
+function assertEndAllowed(endsAt: Date, field: string, now: Date): void {
+  if (endsAt < addMinutes(now, -LIMITS.windowStartToleranceMinutes)) {
+    throw createValidationError(field, 'must not move into the past');
+  }
+}
+
 export function assertWindowCountAllowed(windows: WindowValues[], field: string, now: Date): void {
   if (windows.filter(window => window.endsAt > now).length > LIMITS.maxUpcomingWindowCount) {
     throw createValidationError(field, `a listing has at most ${LIMITS.maxUpcomingWindowCount} upcoming windows`);
@@ -65,7 +72,11 @@ function planWindowEdits(storedWindows: PickupWindowRow[], inputs: PickupWindowI
     if (isStartChanged) {
       assertStartAllowed(values.startsAt, `windows.${inputIndex}.startsAt`, now);
     }
-    const isRescheduled = isStartChanged || !isSameTime(values.endsAt, stored.endsAt);
+    const isEndChanged = !isSameTime(values.endsAt, stored.endsAt);
+    if (isEndChanged) {
+      assertEndAllowed(values.endsAt, `windows.${inputIndex}.endsAt`, now);
+    }
+    const isRescheduled = isStartChanged || isEndChanged;
     if (isRescheduled || values.portions !== stored.portions) {
       updated.push({ window: { ...stored, ...values }, isRescheduled, inputIndex });
     }

@@ -43,6 +43,12 @@ describe('a new window, at 12:00 on 1 March', () => {
     expect(pickupWindow.startsAt).toBe('2027-03-01T22:00:00.000+09:00');
   });
 
+  it('may omit the seconds', async () => {
+    const { pickupWindow } = await createPublishedListing({ windowFields: { startsAt: '2027-03-01T14:30+01:00' } });
+
+    expect(pickupWindow.startsAt).toBe('2027-03-01T13:30:00.000+00:00');
+  });
+
   it('closes for orders at the cutoff', async () => {
     const { pickupWindow } = await createPublishedListing({ listingFields: { orderCutoffMinutes: 30 } });
 
@@ -99,6 +105,15 @@ describe('editing windows', () => {
     const response = await patchWindows(published, [{ ...published.pickupWindow, startsAt: getTimeAfter(-10) }]);
 
     expect(response.data.error.field).toBe('windows.0.startsAt');
+  });
+
+  it('refuses to move an end into the past', async () => {
+    const published = await createPublishedListing();
+    context.clock.advance(170 * 60);
+
+    const response = await patchWindows(published, [{ ...published.pickupWindow, endsAt: getTimeAfter(-10) }]);
+
+    expect(response.data.error.field).toBe('windows.0.endsAt');
   });
 
   it("refuses the id of another listing's window", async () => {

@@ -4,9 +4,9 @@ import type { Database } from '../../infrastructure/database';
 import { EVENT_CHANNEL, type BusMessage } from '../../infrastructure/publish';
 import { selectIsBlocked } from '../blocks/blockCheck';
 import type { ListingRow } from '../listings/tables';
+import { selectPickupPointJson, type PickupPointJson } from '../pickupPoints/pointJson';
 import { selectUserSummary, type UserSummaryRow } from '../users/summary';
 import { selectResponseDeadline } from './deadlines';
-import { selectPickupPointJson, type PickupPointJson } from './orderPoint';
 import { selectIsAccountActive, selectUserLock } from './repository';
 import type { OrderRow, OrderTables } from './tables';
 

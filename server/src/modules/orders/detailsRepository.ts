@@ -9,10 +9,10 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database';
 import type { TimeCursor } from '../../infrastructure/pagination';
 import type { Tables } from '../../infrastructure/tables';
+import { selectPickupPointJson, type PickupPointJson } from '../pickupPoints/pointJson';
 import type { ShareFields } from '../shares/presenter';
 import { selectUserSummary, type UserSummaryRow } from '../users/summary';
 import { selectResponseDeadline } from './deadlines';
-import { selectPickupPointJson, type PickupPointJson } from './orderPoint';
 import { IS_OPEN, type OrderCondition } from './repository';
 import type { OrderRow } from './tables';
 

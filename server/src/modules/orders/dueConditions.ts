@@ -49,7 +49,7 @@ export function matchUnconfirmedHandoffs(now: Date): OrderCondition {
 }
 
 export function matchAlmostReadyOrders(now: Date): OrderCondition {
-  return sql`status in ('accepted', 'preparing') and not almost_ready_notified and has_ready_estimate
+  return sql`status in ('accepted', 'preparing') and not almost_ready_notified
     and ready_at <= ${addMinutes(now, ALMOST_READY_LEAD_MINUTES)}`;
 }
 

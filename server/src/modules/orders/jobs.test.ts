@@ -8,6 +8,8 @@ import { orderTimedRules } from './jobs';
 
 // The default window runs from 60 to 180 minutes after the start of the test.
 
+const READY_AT_WINDOW_START = { listingFields: { preparationMinutes: 20 } };
+
 async function applyOrderRules() {
   for (const rule of orderTimedRules) {
     await rule(context);
@@ -119,7 +121,10 @@ describe('after the window', () => {
   });
 
   it('catching up sends the no-show and no stale call to the pickup', async () => {
-    const { customer } = await createOrderInStatus('accepted', buildWindowTimes(300, 360));
+    const { customer } = await createOrderInStatus('accepted', {
+      ...buildWindowTimes(300, 360),
+      ...READY_AT_WINDOW_START,
+    });
 
     await applyRulesAfter(1000);
 
@@ -144,7 +149,7 @@ describe('almost ready', () => {
     [49, ['order_accepted']],
     [50, ['order_accepted', 'almost_ready']],
   ])('for a ready time at minute 60 gives at minute %i %j', async (minutes, expectedKinds) => {
-    const { customer } = await createOrderInStatus('accepted');
+    const { customer } = await createOrderInStatus('accepted', READY_AT_WINDOW_START);
 
     await applyRulesAfter(minutes);
 
@@ -152,7 +157,7 @@ describe('almost ready', () => {
   });
 
   it('is followed by "ready", not repeated', async () => {
-    const { chef, customer, order } = await createOrderInStatus('preparing');
+    const { chef, customer, order } = await createOrderInStatus('preparing', READY_AT_WINDOW_START);
     await applyRulesAfter(50);
 
     await chef.post(`/orders/${order.id}/ready`);
@@ -160,7 +165,7 @@ describe('almost ready', () => {
     expect(await listNotificationKinds(customer.id)).toEqual(['order_accepted', 'almost_ready', 'order_ready']);
   });
 
-  it('is not sent on acceptance in an open window when the chef gave no estimate', async () => {
+  it('is not sent while the order has no ready time', async () => {
     const { customer } = await createOrderInStatus('accepted', buildWindowTimes(0, 120));
 
     await applyRulesAfter(1);

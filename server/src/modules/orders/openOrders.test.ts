@@ -74,16 +74,29 @@ describe('edits that reach open orders', () => {
     expect(await listNotificationKinds(customer.id)).toEqual([]);
   });
 
-  it('moves the ready time with the window and tells the customer', async () => {
-    const { chef, customer, listing, pickupWindow, order } = await createOrderInStatus('accepted');
+  it.each([
+    [20, '2027-03-01T14:00:00.000+00:00'],
+    [null, null],
+  ])(
+    'moves an order with its window: with preparationMinutes %s, readyAt is %s',
+    async (preparationMinutes, readyAt) => {
+      const { chef, customer, listing, pickupWindow, order } = await createOrderInStatus('accepted', {
+        listingFields: { preparationMinutes },
+      });
+      const windows = [buildWindow({ id: pickupWindow.id, startsAt: getTimeAfter(120) })];
+
+      await getBody(chef.patch(`/listings/${listing.id}`, { windows }));
+
+      expect(await readOrder(customer, order)).toMatchObject({ startsAt: '2027-03-01T14:00:00.000+00:00', readyAt });
+    },
+  );
+
+  it('notifies the customer of a moved window', async () => {
+    const { chef, customer, listing, pickupWindow } = await createOrderInStatus('accepted');
     const windows = [buildWindow({ id: pickupWindow.id, startsAt: getTimeAfter(120) })];
 
     await getBody(chef.patch(`/listings/${listing.id}`, { windows }));
 
-    expect(await readOrder(customer, order)).toMatchObject({
-      startsAt: '2027-03-01T14:00:00.000+00:00',
-      readyAt: '2027-03-01T14:00:00.000+00:00',
-    });
     expect(await listNotificationKinds(customer.id)).toEqual(['order_accepted', 'pickup_window_changed']);
   });
 

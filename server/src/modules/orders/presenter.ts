@@ -2,17 +2,17 @@ import type { Order, OrderStatusChange } from '@porchplate/contract';
 import type { RequestContext } from '../../context';
 import { formatZonedTime } from '../../infrastructure/time';
 import { getPhotoUrl } from '../photos/url';
+import { getVisiblePickupPoint } from '../pickupPoints/visibility';
 import { toLocationShare } from '../shares/presenter';
 import { toUserSummary } from '../users/summary';
 import type { OrderDetails } from './detailsRepository';
-import { getVisiblePoint } from './orderPoint';
 
 type OrderLocation = Pick<Order, 'isPickupPointRevoked' | 'pickupLocation' | 'approximateLocation'>;
 
 function toOrderLocation(row: OrderDetails, viewerId: string): OrderLocation {
-  const point = getVisiblePoint(row.pickupPoint, { isOwner: viewerId === row.chefId, orderStatus: row.status });
+  const point = getVisiblePickupPoint(row.pickupPoint, { isOwner: viewerId === row.chefId, orderStatus: row.status });
   return {
-    isPickupPointRevoked: point === null,
+    isPickupPointRevoked: !row.pickupPoint || row.pickupPoint.revokedAt !== null,
     pickupLocation:
       point?.precision === 'exact' ? { lat: point.lat, lng: point.lng, instructions: point.instructions } : null,
     approximateLocation: point?.precision === 'approximate' ? { lat: point.lat, lng: point.lng } : null,

@@ -1,6 +1,7 @@
+import { isReadyTimeEditable } from '@porchplate/contract';
 import { sql } from 'kysely';
 import { addMinutes } from '../../infrastructure/time';
-import { ALMOST_READY_LEAD_MINUTES, NO_SHOW_TIMEOUT_MINUTES } from './deadlines';
+import { NO_SHOW_TIMEOUT_MINUTES } from './deadlines';
 import type { OrderUpdate } from './repository';
 import type { OrderRow } from './tables';
 
@@ -9,30 +10,32 @@ export function getLatestReadyTime(order: OrderRow): Date {
   return addMinutes(order.endsAt, NO_SHOW_TIMEOUT_MINUTES);
 }
 
-/**
- * readyAt is the end of the listing's preparationMinutes, and never before the window's start. With no preparationMinutes
- * and a window that is open or about to open, it is no estimate, so "almost ready" waits for the chef.
- */
+/** readyAt is the listing's preparationMinutes from now, and not before the window's start. Null without preparationMinutes. */
 export function buildInitialReadyTime(now: Date): OrderUpdate {
-  const preparationMinutes = sql`(select preparation_minutes from listings where listings.id = orders.listing_id)`;
   return {
-    readyAt: sql`greatest(starts_at, ${now}::timestamptz + make_interval(mins => coalesce(${preparationMinutes}, 0)))`,
-    hasReadyEstimate: sql`${preparationMinutes} is not null or starts_at > ${addMinutes(now, ALMOST_READY_LEAD_MINUTES)}`,
+    readyAt: sql`(
+      select greatest(orders.starts_at, ${now}::timestamptz + make_interval(mins => preparation_minutes))
+      from listings where listings.id = orders.listing_id and preparation_minutes is not null
+    )`,
   };
 }
 
-/** A ready time that has passed is delayed from now. */
+/** A delay counts from readyAt, or from the window's start without one, and from now once that time has passed. */
 export function buildDelayedReadyTime(delayMinutes: number, now: Date): OrderUpdate {
-  return {
-    readyAt: sql`greatest(ready_at, ${now}) + make_interval(mins => ${delayMinutes})`,
-    hasReadyEstimate: true,
-  };
+  return { readyAt: sql`greatest(coalesce(ready_at, starts_at), ${now}) + make_interval(mins => ${delayMinutes})` };
 }
 
-/** The ready time keeps its distance from the window's start, unless the order is already ready. */
+/** Whether the order takes a new ready time, and that of buildDelayedReadyTime is within getLatestReadyTime. */
+export function isDelayAllowed(order: OrderRow, delayMinutes: number, now: Date): boolean {
+  const expectedTime = order.readyAt ?? order.startsAt;
+  const delayedTime = addMinutes(expectedTime > now ? expectedTime : now, delayMinutes);
+  return isReadyTimeEditable(order.status) && delayedTime <= getLatestReadyTime(order);
+}
+
+/** The ready time keeps its offset from the window's start, unless the order is already ready. */
 export function buildRescheduledReadyTime(startsAt: Date, now: Date): OrderUpdate {
   return {
-    readyAt: sql`case when status in ('accepted', 'preparing') and starts_at <> ${startsAt}
+    readyAt: sql`case when status in ('accepted', 'preparing') and ready_at is not null and starts_at <> ${startsAt}
       then greatest(ready_at + (${startsAt} - starts_at), ${now}) else ready_at end`,
   };
 }

@@ -1,4 +1,4 @@
-import { OPEN_ORDER_STATUSES, type OrderActor, type OrderStatus } from '@porchplate/contract';
+import { IN_PROGRESS_STATUSES, OPEN_ORDER_STATUSES, type OrderActor, type OrderStatus } from '@porchplate/contract';
 import { expressionBuilder, sql, type Expression, type RawBuilder, type SqlBool, type UpdateObject } from 'kysely';
 import type { Database } from '../../infrastructure/database';
 import type { Tables } from '../../infrastructure/tables';
@@ -13,6 +13,8 @@ export type OrderUpdate = UpdateObject<Tables, 'orders'>;
 export const orderExpression = expressionBuilder<Tables, 'orders'>();
 
 export const IS_OPEN: OrderCondition = orderExpression('orders.status', 'in', OPEN_ORDER_STATUSES);
+
+export const IS_IN_PROGRESS: OrderCondition = orderExpression('orders.status', 'in', IN_PROGRESS_STATUSES);
 
 export function matchOrderIds(orderIds: string[]): OrderCondition {
   return sql`orders.id = any(${orderIds}::uuid[])`;

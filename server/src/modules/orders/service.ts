@@ -119,14 +119,14 @@ export function setReadyTime(context: RequestContext, orderId: string, readyAt: 
     if (!isReadyTimeEditable(order.status)) {
       throw new ApiError('invalid_transition', `an order with status ${order.status} allows no change of readyAt`);
     }
-    if (readyAt.getTime() === order.readyAt?.getTime() && order.hasReadyEstimate) {
+    if (readyAt.getTime() === order.readyAt?.getTime()) {
       return;
     }
     const latestTime = getLatestReadyTime(order);
     if (readyAt < addMinutes(now, -LIMITS.windowStartToleranceMinutes) || readyAt > latestTime) {
       throw createValidationError('readyAt', `must be from ${now.toISOString()} to ${latestTime.toISOString()}`);
     }
-    await reviseOrders(transaction, [order], { readyAt, hasReadyEstimate: true }, now);
+    await reviseOrders(transaction, [order], { readyAt }, now);
     await notifyCustomers(transaction, [order], 'ready_time_changed', now);
   });
 }

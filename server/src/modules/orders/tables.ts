@@ -28,7 +28,7 @@ export interface OrderTables {
     note: string;
     pickupCode: string;
     readyAt: Date | null;
-    hasReadyEstimate: Generated<boolean>;
+
     delayIdempotencyKey: string | null;
     checkedInAt: Date | null;
     handoffPhotoId: string | null;

@@ -6,8 +6,8 @@ import { enqueueJobs } from '../../infrastructure/jobQueue';
 import { publishEvent } from '../../infrastructure/publish';
 import { enqueueNotifications } from '../notifications/enqueue';
 import { getPartyIds } from '../orders/access';
-import { getVisiblePoint } from '../orders/orderPoint';
 import { lockOrders, orderExpression, updateOrders } from '../orders/repository';
+import { getVisiblePickupPoint } from '../pickupPoints/visibility';
 import { isShareEnded, toSharedPosition } from './presenter';
 import { findShareWithOrder, markEtaRequested, storeEta, storePosition, type ShareWithOrder } from './repository';
 import { getOwnShare } from './service';
@@ -17,7 +17,7 @@ export const ETA_TASK_NAME = 'refreshShareEta';
 
 /** The pin that the sharer is travelling to. Null for the chef, and while the customer may not see the pin. */
 function getDestination(share: ShareWithOrder): Coordinates | null {
-  const point = getVisiblePoint(share.pickupPoint, { isOwner: false, orderStatus: share.orderStatus });
+  const point = getVisiblePickupPoint(share.pickupPoint, { isOwner: false, orderStatus: share.orderStatus });
   const hasDestination = share.sharerId === share.customerId && point?.precision === 'exact';
   return hasDestination ? { lat: point.lat, lng: point.lng } : null;
 }

@@ -1,8 +1,8 @@
 import type { OrderStatus, Position } from '@porchplate/contract';
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../infrastructure/database';
-import { selectPickupPointJson, type PickupPointJson } from '../orders/orderPoint';
-import type { OrderCondition } from '../orders/repository';
+import { IS_IN_PROGRESS, type OrderCondition } from '../orders/repository';
+import { selectPickupPointJson, type PickupPointJson } from '../pickupPoints/pointJson';
 import type { LocationShareRow, ShareTables } from './tables';
 
 export interface ShareWithOrder extends LocationShareRow {
@@ -20,7 +20,7 @@ export interface ShareWithRecipient extends LocationShareRow {
 
 export interface ShareWithSharer extends LocationShareRow {
   sharerName: string | null;
-  /** The order's pickup point and the sharer's own. */
+  /** The sharer's own points, and those of their orders in progress. */
   pickupPoints: PickupPointJson[];
 }
 
@@ -58,14 +58,17 @@ export function findShareWithOrder(database: Database, shareId: string): Promise
 export function findShareByToken(database: Database, token: string): Promise<ShareWithSharer | undefined> {
   return database
     .selectFrom('locationShares')
-    .innerJoin('orders', 'orders.id', 'locationShares.orderId')
     .innerJoin('users', 'users.id', 'locationShares.sharerId')
     .selectAll('locationShares')
     .select([
       'users.displayName as sharerName',
       sql<PickupPointJson[]>`(
         select coalesce(json_agg(${selectPickupPointJson()}), '[]') from pickup_points
-        where pickup_points.id = orders.pickup_point_id or pickup_points.chef_id = location_shares.sharer_id
+        where pickup_points.id in (
+          select id from pickup_points where chef_id = location_shares.sharer_id
+          union select pickup_point_id from orders
+          where customer_id = location_shares.sharer_id and ${IS_IN_PROGRESS}
+        )
       )`.as('pickupPoints'),
     ])
     .where('locationShares.token', '=', token)

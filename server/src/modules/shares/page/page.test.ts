@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { anonymous, getBody } from '../../../../test/client';
-import { createPickupPoint, PIN } from '../../../../test/factories/listings';
-import { createOrderInStatus } from '../../../../test/factories/orders';
+import { createPickupPoint, createPublishedListing, PIN } from '../../../../test/factories/listings';
+import { createOrderInStatus, postOrder } from '../../../../test/factories/orders';
 import {
   buildPosition,
   createSharedOrder,
@@ -131,6 +131,17 @@ describe('the coordinates on the page', () => {
     });
 
     await getBody(chef.post(`/pickup-points/${pickupPoint.id}/revoke`));
+
+    expect(await getHtml(share)).toContain('In a private area');
+  });
+
+  it('are concealed next to the hidden pin of the sharer’s other order', async () => {
+    const position = buildPosition(5000);
+    const { customer, share } = await createSharedOrder({ position });
+    const { chef, listing } = await createPublishedListing({ pointFields: { lat: position.lat } });
+    const otherOrder = await getBody(postOrder(customer, listing));
+
+    await getBody(chef.post(`/orders/${otherOrder.id}/accept`));
 
     expect(await getHtml(share)).toContain('In a private area');
   });

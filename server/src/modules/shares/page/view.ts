@@ -2,8 +2,9 @@ import { calculateDistanceMeters, LIMITS, type Coordinates, type SharedPosition 
 import type { AppContext } from '../../../context';
 import type { Database } from '../../../infrastructure/database';
 import { findAreaName } from '../../geocoding/service';
-import { getVisiblePoint, type PickupPointJson } from '../../orders/orderPoint';
 import { getCellCentre } from '../../pickupPoints/grid';
+import type { PickupPointJson } from '../../pickupPoints/pointJson';
+import { getVisiblePickupPoint } from '../../pickupPoints/visibility';
 import { isShareEnded, toSharedPosition } from '../presenter';
 import { findShareByToken, type ShareWithSharer } from '../repository';
 
@@ -34,7 +35,7 @@ function isInSameOrAdjacentCell(position: Coordinates, pin: Coordinates): boolea
 }
 
 function isPinHidden(point: PickupPointJson): boolean {
-  return getVisiblePoint(point, { isOwner: false })?.precision !== 'exact';
+  return getVisiblePickupPoint(point, { isOwner: false })?.precision !== 'exact';
 }
 
 async function getPageLocation(database: Database, share: ShareWithSharer, now: Date): Promise<SharePageLocation> {
