@@ -35,7 +35,7 @@ export const axiosBaseQuery: BaseQueryFn<AxiosRequestConfig, unknown, RequestErr
     const error = toRequestError(response.data?.error);
     // A late answer to an earlier session's request must not end the current session.
     if (error.code === 'unauthenticated' && token === getSlices().session.token) {
-      dispatch(sessionEnded({ isExpired: true }));
+      dispatch(sessionEnded('expired'));
     }
     return { error };
   }

@@ -1,5 +1,6 @@
 import type { SaveProfileRequest, UpdateSettingsRequest, User } from '@porchplate/contract';
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { sessionEnded } from '../store/sessionSlice';
 import { api, OFFLINE_RETENTION_SEC } from './api';
 
 const currentUserApi = api.injectEndpoints({
@@ -35,8 +36,16 @@ const usersApi = currentUserApi.injectEndpoints({
       onQueryStarted: cacheSavedUser,
       invalidatesTags: ['Notification'],
     }),
-    deleteAccount: build.mutation<void, void>({
-      query: () => ({ method: 'DELETE', url: '/me' }),
+    deleteAccount: build.mutation<null, void>({
+      // The closing socket can reset the API state first. That aborts a request with a signal, and skips its caller.
+      async queryFn(_argument, { dispatch }, _options, baseQuery) {
+        const { error } = await baseQuery({ method: 'DELETE', url: '/me', signal: undefined });
+        if (error) {
+          return { error };
+        }
+        dispatch(sessionEnded('account_deleted'));
+        return { data: null };
+      },
     }),
   }),
 });

@@ -33,7 +33,7 @@ export function useLiveUpdates(): void {
       },
       onEvent: event => dispatch(applyServerEvent(event)),
       onDown: () => dispatch(socketStatusChanged({ isDown: true })),
-      onSessionEnded: () => dispatch(sessionEnded({ isExpired: true })),
+      onSessionEnded: () => dispatch(sessionEnded('expired')),
     });
     return () => {
       disconnect();

@@ -1,14 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+type SessionEndReason = 'signed_out' | 'expired' | 'account_deleted';
+
 export interface SessionState {
   /** False until the token and the offline cache have been read from the device. */
   isRestored: boolean;
   token: string | null;
-  /** True when the server, not the user, ended the last session. */
-  isExpired: boolean;
+  /** Why the last session ended, for the sign-in screen to explain. */
+  endReason: SessionEndReason | null;
 }
 
-const initialState: SessionState = { isRestored: false, token: null, isExpired: false };
+const initialState: SessionState = { isRestored: false, token: null, endReason: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -17,16 +19,16 @@ export const sessionSlice = createSlice({
     sessionRestored: (_state, { payload: token }: PayloadAction<string | null>) => ({
       isRestored: true,
       token,
-      isExpired: false,
+      endReason: null,
     }),
     sessionStarted: (_state, { payload: token }: PayloadAction<string>) => ({
       isRestored: true,
       token,
-      isExpired: false,
+      endReason: null,
     }),
-    sessionEnded(state, { payload }: PayloadAction<{ isExpired: boolean }>) {
-      // After a sign-out the server also closes the socket, which is no expiry.
-      state.isExpired = payload.isExpired && (state.token !== null || state.isExpired);
+    sessionEnded(state, { payload: reason }: PayloadAction<SessionEndReason>) {
+      // A sign-out or a deletion also closes the socket, which looks like an expiry and can arrive first or second.
+      state.endReason = reason === 'expired' ? (state.endReason ?? reason) : reason;
       state.token = null;
     },
   },

@@ -59,8 +59,6 @@ export function renderScreen(
         </CurrentUserContext>
       </NavigationContainer>
     </AppProviders>,
-    // A string outside Text crashes a phone, and passes both the test renderer and the preview.
-    { unstable_validateStringsRenderedWithinText: true },
   );
 
   return {

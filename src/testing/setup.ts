@@ -1,4 +1,4 @@
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure, screen } from '@testing-library/react-native/pure';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -13,5 +13,15 @@ jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNode
 
 configure({ asyncUtilTimeout: 15_000 });
 
+function listStringsOutsideText(node) {
+  const children = node.type === 'Text' ? [] : (node.children ?? []);
+  return children.flatMap(child => (typeof child === 'string' ? [child] : listStringsOutsideText(child)));
+}
+
 // The library's own cleanup first yields to the event loop, which lets a pending frame update the tree outside act.
-afterEach(cleanup);
+afterEach(async () => {
+  const tree = screen.isDetached ? [] : [screen.toJSON() ?? []].flat();
+  await cleanupAsync();
+  // Such a string crashes a phone, and passes both the test renderer and the preview.
+  expect(tree.flatMap(listStringsOutsideText)).toEqual([]);
+});

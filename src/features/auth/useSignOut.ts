@@ -8,6 +8,6 @@ export function useSignOut(): () => Promise<void> {
   const [signOut] = useSignOutMutation();
   return async () => {
     await signOut();
-    dispatch(sessionEnded({ isExpired: false }));
+    dispatch(sessionEnded('signed_out'));
   };
 }

@@ -24,7 +24,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const styles = useStyles();
   const language = useLanguage();
   const paddingBottom = useBottomInset() + SPACING.sm;
-  const isSessionExpired = useAppSelector(state => state.session.isExpired);
+  const endReason = useAppSelector(state => state.session.endReason);
   const getErrorMessage = useErrorMessage();
   const [requestCode] = useRequestCodeMutation();
   const { control, handleSubmit, setError, formState } = useSchemaForm(requestCodeRequestSchema, { email: '' });
@@ -51,7 +51,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       >
         <SignInHero />
         <Column gap="lg" style={[styles.form, { paddingBottom }]}>
-          {isSessionExpired && (
+          {endReason === 'account_deleted' && (
+            <Notice tone="success" icon="check-circle-outline" message={t('safety.deletion.done')} />
+          )}
+          {endReason === 'expired' && (
             <Notice tone="info" icon="information-outline" message={t('auth.signIn.sessionExpired')} />
           )}
           <Column gap="xs">
