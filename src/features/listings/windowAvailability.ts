@@ -2,7 +2,7 @@ import type { PickupWindow } from '@porchplate/contract';
 
 const LOW_PORTION_COUNT = 3;
 
-export type WindowAvailability = 'open' | 'soldOut' | 'orderingClosed';
+type WindowAvailability = 'open' | 'soldOut' | 'orderingClosed';
 
 export function getWindowAvailability(pickupWindow: PickupWindow, now: Date): WindowAvailability {
   if (new Date(pickupWindow.orderingClosesAt) <= now) {

@@ -1,7 +1,6 @@
 import type { UserSummary } from '@porchplate/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { useSetChefFollowedMutation } from '../../../api/chefs';
 import { Button } from '../../../components/Button';
 import { useToast } from '../../../components/Toast';
@@ -12,11 +11,10 @@ import { useUserName } from '../../../hooks/useUserName';
 interface FollowButtonProps {
   chef: UserSummary;
   isFollowed: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Renders nothing for the viewer's own account. */
-export function FollowButton({ chef, isFollowed, style }: FollowButtonProps): ReactElement | null {
+export function FollowButton({ chef, isFollowed }: FollowButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const name = useUserName()(chef);
   const [setChefFollowed] = useSetChefFollowedMutation();
@@ -44,7 +42,6 @@ export function FollowButton({ chef, isFollowed, style }: FollowButtonProps): Re
       accessibilityLabel={t(isFollowed ? 'chefs.follow.unfollowName' : 'chefs.follow.followName', { name })}
       onPress={toggleFollow}
       requiresConnection
-      style={style}
     />
   );
 }
