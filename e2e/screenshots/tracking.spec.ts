@@ -144,6 +144,7 @@ test('chef', async ({ server, openApp, advanceMinutes }) => {
   await captureState(page, 'order-chef-requested');
 
   await advanceOrder({ chef, customer }, order, 'preparing');
+  await chef.api.put(`/orders/${order.id}/ready-time`, { readyAt: getTimeAfterStart(35) });
   const { data: share } = await customer.api.post(`/orders/${order.id}/shares`, {
     durationMinutes: 15,
     travelMode: 'walk',

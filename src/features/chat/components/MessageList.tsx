@@ -1,9 +1,8 @@
 import type { Message, Order } from '@porchplate/contract';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useListMessagesInfiniteQuery } from '../../../api/messages';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
@@ -12,12 +11,14 @@ import { ErrorState } from '../../../components/ErrorState';
 import { ScreenBody } from '../../../components/Screen';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useAppSelector } from '../../../store/hooks';
-import { SCREEN_MARGIN, SPACING, useColors } from '../../../theme';
+import { SCREEN_MARGIN, SPACING } from '../../../theme';
 import { buildChatRows, type ChatRow } from '../chatRows';
 import { useMarkMessagesRead } from '../hooks/useMarkMessagesRead';
 import { ChatSkeleton } from './ChatSkeleton';
 import { OutboxMessageRow } from './OutboxMessageRow';
 import { StoredMessageRow } from './StoredMessageRow';
+
+const AUTOSCROLL_DISTANCE = 200;
 
 interface MessageListProps {
   order: Order;
@@ -27,10 +28,9 @@ interface MessageListProps {
 
 export function MessageList({ order, otherPartyName, isChatOpen }: MessageListProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const listRef = useRef<FlatList<ChatRow>>(null);
   const [selectedMessage, setSelectedMessage] = useState<Message>();
   const query = useListMessagesInfiniteQuery(order.id);
   const outbox = useAppSelector(state => state.outbox);
@@ -63,7 +63,7 @@ export function MessageList({ order, otherPartyName, isChatOpen }: MessageListPr
     return (
       <View style={styles.row}>
         {row.type === 'outbox' ? (
-          <OutboxMessageRow key={row.key} message={row.message} isChatOpen={isChatOpen} />
+          <OutboxMessageRow message={row.message} isChatOpen={isChatOpen} />
         ) : (
           <StoredMessageRow
             message={row.message}
@@ -96,26 +96,30 @@ export function MessageList({ order, otherPartyName, isChatOpen }: MessageListPr
     );
   }
 
-  const olderMessagesControl = query.isError ? (
-    <Button variant="plain" label={t('chat.loadOlder')} onPress={query.fetchNextPage} requiresConnection />
-  ) : (
-    <ActivityIndicator color={colors.brand} aria-label={t('common.loading')} />
+  const olderMessagesControl = (
+    <Button
+      variant="plain"
+      label={t('chat.loadOlder')}
+      onPress={loadOlderMessages}
+      isLoading={query.isFetchingNextPage}
+      requiresConnection
+    />
   );
 
   return (
     <>
       {/* Inverted, so that the newest message stays in view when the keyboard shrinks the list. */}
-      <FlashList
+      <FlatList
         ref={listRef}
         inverted
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => row.key}
-        getItemType={row => row.type}
         onEndReached={loadOlderMessages}
+        onEndReachedThreshold={0.5}
         ListFooterComponent={query.hasNextPage ? olderMessagesControl : null}
-        // The default would keep a new message out of view, below the previous one.
-        maintainVisibleContentPosition={{ disabled: true }}
+        // A new message scrolls into view only when the user is not reading older ones.
+        maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: AUTOSCROLL_DISTANCE }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

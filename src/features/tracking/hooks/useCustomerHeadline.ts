@@ -6,6 +6,10 @@ import { getDepartureAdvice, isPickupImminent } from '../tripTiming';
 import { useStatusHeadline, type Headline } from './useStatusHeadline';
 import type { Trip } from './useTrip';
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** Answers "when do I leave" whenever there is an ETA, and otherwise states the status. */
 export function useCustomerHeadline(order: Order, trip: Trip, now: Date): Headline {
   const { t } = useTranslation();
@@ -29,15 +33,14 @@ export function useCustomerHeadline(order: Order, trip: Trip, now: Date): Headli
   }
 
   const distance = t(`tracking.trip.distance.${trip.mode}`, { distance: formatDistance(route.distanceMeters) });
-  // Non-breaking spaces keep "1.4 km walk" on one line.
-  const detail = appendDetail(distance.replaceAll(' ', '\u00a0'));
+  const detail = appendDetail(preventLineBreaks(distance));
   if (!isPickupImminent(order, now)) {
     return { ...headline, detail };
   }
   const advice = getDepartureAdvice(order, route.durationSec, now);
   const title =
     advice.type === 'leave_by'
-      ? t('tracking.trip.leaveBy', { time: formatTime(advice.departureTime, order.timeZone) })
+      ? t('tracking.trip.leaveBy', { time: preventLineBreaks(formatTime(advice.departureTime, order.timeZone)) })
       : t('tracking.trip.leaveNow');
   return { title, detail };
 }
