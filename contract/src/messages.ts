@@ -15,4 +15,3 @@ export const messageSchema = z.object({
 export type Message = z.infer<typeof messageSchema>;
 
 export const createMessageRequestSchema = z.object({ body: createTextSchema(1, LIMITS.messageMaxLength) });
-export type CreateMessageRequest = z.infer<typeof createMessageRequestSchema>;

@@ -100,7 +100,5 @@ export const listOrdersQuerySchema = pageQuerySchema.extend({
 export type ListOrdersQuery = z.infer<typeof listOrdersQuerySchema>;
 
 export const closeOrderRequestSchema = z.object({ reason: createTextSchema(0, LIMITS.reasonMaxLength).nullish() });
-export type CloseOrderRequest = z.infer<typeof closeOrderRequestSchema>;
 
 export const setReadyTimeRequestSchema = z.object({ readyAt: inputTimestampSchema });
-export type SetReadyTimeRequest = z.infer<typeof setReadyTimeRequestSchema>;

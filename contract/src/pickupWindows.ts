@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, inputTimestampSchema, timestampSchema } from './common';
 import { LIMITS } from './limits';
 
-const MAX_WINDOW_DURATION_MS = LIMITS.maxWindowDurationHours * 3_600_000;
+export const MAX_WINDOW_DURATION_MS = LIMITS.maxWindowDurationHours * 3_600_000;
 const START_TOLERANCE_MS = LIMITS.windowStartToleranceMinutes * 60_000;
 
 /** Times carry the UTC offset of the pickup point. */

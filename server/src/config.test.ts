@@ -31,7 +31,7 @@ describe('readServerEnvironment', () => {
     expect(() => readServerEnvironment({ ...ENVIRONMENT, [name]: value })).toThrow(new RegExp(`^${name} must be`));
   });
 
-  it('names every fault at once', () => {
+  it('names every invalid variable at once', () => {
     expect(() => readServerEnvironment({ ...ENVIRONMENT, SMTP_URL: '', MAIL_FROM: '' })).toThrow(
       'SMTP_URL is required\nMAIL_FROM is required',
     );

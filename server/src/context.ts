@@ -13,11 +13,11 @@ export interface AppConfig {
   publicUrl: string;
   /** The key of the sign-in code hashes. */
   authSecret: string;
-  /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is believed. */
+  /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
 }
 
-/** What an entry point hands to createApp and to the worker. */
+/** What an entry point passes to createApp and to the worker. */
 export interface AppContext {
   config: AppConfig;
   database: Database;

@@ -21,3 +21,8 @@ export async function getBody(request) {
   }
   return data;
 }
+
+/** Sends count requests at once. */
+export function repeatRequest(count: number, sendRequest) {
+  return Promise.all(Array.from({ length: count }, (_, index) => sendRequest(index)));
+}

@@ -1,6 +1,6 @@
 import type { Allergen, NotificationKind } from '@porchplate/contract';
 
-// A "_chef" suffix marks the text for the order's chef. Other suffixes name a variant that notifications/text.ts selects.
+// A "_chef" suffix marks the text for the order's chef. Other suffixes name a variant that notifications/presenter.ts selects.
 const notifications = {
   order_requested: {
     title: 'New order from {{name}}',

@@ -1,4 +1,5 @@
-import { idSchema, type Page } from '@porchplate/contract';
+import { idSchema, type Page, type PageQuery } from '@porchplate/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import { createValidationError } from './apiError';
 
@@ -28,6 +29,32 @@ export function decodeCursor<Key>(cursor: string | undefined, schema: z.ZodType<
     throw createValidationError('cursor', 'must be a nextCursor value of this list');
   }
   return result.data;
+}
+
+export interface PageRequest {
+  cursor: SortKey | undefined;
+  limit: number;
+}
+
+export function parsePageQuery({ cursor, limit }: PageQuery, cursorSchema: z.ZodType<SortKey>): PageRequest {
+  return { cursor: decodeCursor(cursor, cursorSchema), limit };
+}
+
+/** Sorts the query by sortColumns, and returns the up to limit + 1 rows after the cursor that createPage takes. */
+export function listPageRows<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  sortColumns: string[],
+  direction: 'asc' | 'desc',
+  { cursor, limit }: PageRequest,
+): Promise<Row[]> {
+  const columns = sortColumns.map(column => sql.ref(column));
+  const laterRows = cursor
+    ? query.where(sql`(${sql.join(columns)})`, direction === 'asc' ? '>' : '<', sql`(${sql.join(cursor)})`)
+    : query;
+  return laterRows
+    .orderBy(sql.join(columns.map(column => sql`${column} ${sql.raw(direction)}`)))
+    .limit(limit + 1)
+    .execute();
 }
 
 /** rows holds up to limit + 1 entries. The extra one shows that another page exists. */

@@ -7,7 +7,7 @@ export const EVENT_CHANNEL = 'porchplate_events';
 /** A NOTIFY payload. Its JSON must stay under PostgreSQL's limit of 8,000 bytes. */
 export type BusMessage =
   | { userIds: string[]; event: ServerEvent }
-  // Closes the sockets of one session, or of all the user's sessions when sessionId is null.
+  // Closes the sockets of one session, or of all the user's sessions when endedSessionId is null.
   | { userIds: string[]; endedSessionId: string | null };
 
 /** Delivers the messages to every server process when the surrounding transaction commits. */

@@ -6,7 +6,7 @@ import { createNotificationTasks, notificationRetentionRules } from '../modules/
 import { orderTimedRules } from '../modules/orders/jobs';
 import { photoRetentionRules } from '../modules/photos/jobs';
 import { createShareTasks, shareTimedRules } from '../modules/shares/jobs';
-import { purgeFailedJobs, purgeRateLimits, unlockAbandonedJobs } from './housekeeping';
+import { purgeFailedJobs, purgeRateLimits, unlockAbandonedJobs } from './maintenance';
 import type { TimedRule } from './timedRule';
 
 export const TIMED_RULES: TimedRule[] = [

@@ -1,7 +1,5 @@
 import { getBody } from '../client';
-import { createPublishedListing, PIN } from './listings';
-
-const METERS_PER_LATITUDE_DEGREE = 111_195;
+import { createPublishedListing, METERS_PER_LATITUDE_DEGREE, PIN } from './listings';
 
 export function getPositionNorthOfPin(distanceMeters: number) {
   return { lat: PIN.lat + distanceMeters / METERS_PER_LATITUDE_DEGREE, lng: PIN.lng };

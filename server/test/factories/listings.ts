@@ -5,6 +5,9 @@ import { createChef } from './users';
 /** In Europe/London, which is at UTC on the test clock's start date. */
 export const PIN = { lat: 51.501234, lng: -0.123456 };
 
+export const TOKYO = { lat: 35.68, lng: 139.76 };
+export const METERS_PER_LATITUDE_DEGREE = 111_195;
+
 export function createPickupPoint(chef, fields = {}) {
   return getBody(
     chef.post('/pickup-points', {

@@ -51,3 +51,7 @@ export async function getRemainingPortions(windowId: string) {
     .executeTakeFirstOrThrow();
   return portions - portionsTaken;
 }
+
+export function readOrder(user, order) {
+  return getBody(user.get(`/orders/${order.id}`));
+}

@@ -1,5 +1,5 @@
 import { getBody } from '../client';
-import { createPublishedListing } from './listings';
+import { createListing, createPublishedListing } from './listings';
 import { advanceOrder, postOrder } from './orders';
 import { createCustomer } from './users';
 
@@ -17,6 +17,7 @@ export async function createPickupSlot({ windowFields = {}, ...options } = {}) {
   return { ...published, slotKey: { pickupPointId: published.pickupPoint.id, startsAt, endsAt } };
 }
 
-export function readOrder(user, order) {
-  return getBody(user.get(`/orders/${order.id}`));
+/** Another listing at the same pickup point. */
+export async function addListing({ chef, pickupPoint }, fields) {
+  return { chef, listing: await createListing(chef, pickupPoint.id, fields) };
 }

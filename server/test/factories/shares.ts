@@ -1,10 +1,8 @@
 import { vi } from 'vitest';
 import { anonymous, getBody } from '../client';
 import { context } from '../testServer';
-import { PIN } from './listings';
+import { METERS_PER_LATITUDE_DEGREE, PIN } from './listings';
 import { createOrderInStatus } from './orders';
-
-const METERS_PER_LATITUDE_DEGREE = 111_195;
 
 /** A position due north of the default pin. */
 export function buildPosition(distanceMeters: number, fields = {}) {

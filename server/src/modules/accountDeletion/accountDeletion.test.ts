@@ -3,9 +3,8 @@ import { sql } from 'kysely';
 import { describe, expect, it, vi } from 'vitest';
 import { anonymous, getBody } from '../../../test/client';
 import { createListing, createPickupPoint, createPublishedListing } from '../../../test/factories/listings';
-import { advanceOrder, createOrderInStatus, postOrder } from '../../../test/factories/orders';
+import { advanceOrder, createOrderInStatus, postOrder, readOrder } from '../../../test/factories/orders';
 import { createPhoto } from '../../../test/factories/photos';
-import { readOrder } from '../../../test/factories/pickupSlots';
 import { postShare, putPosition } from '../../../test/factories/shares';
 import {
   createMessage,
@@ -44,10 +43,7 @@ async function addChefHistory(user, moderator) {
   const listingFields = { name: `${NAME}'s pie`, description: 'Secret recipe', photoId: photo.id };
   const listing = await createListing(user, pickupPoint.id, listingFields);
   const customer = await createCustomer();
-  const order = await advanceOrder(
-    { chef: user, customer, order: await getBody(postOrder(customer, listing)) },
-    'completed',
-  );
+  const order = await createOrder(user, customer, listing, 'completed');
   await getBody(postRating(customer, order, { comment: `${NAME} is great` }));
   await createReport(customer, 'order', order, { details: `${NAME} was late` });
   const declinedOrder = await getBody(postOrder(customer, listing));

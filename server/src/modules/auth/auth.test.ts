@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { anonymous, createClient } from '../../../test/client';
+import { anonymous, createClient, repeatRequest } from '../../../test/client';
 import { createAccount, createCustomer } from '../../../test/factories/users';
 import { advanceMinutes, context } from '../../../test/testServer';
 
@@ -16,10 +16,6 @@ async function receiveCode(email = EMAIL) {
 
 function verifyCode(code, email = EMAIL) {
   return anonymous.post('/auth/verify', { email, code });
-}
-
-function repeatRequest(count: number, sendRequest) {
-  return Promise.all(Array.from({ length: count }, (_, index) => sendRequest(index)));
 }
 
 function getWrongCode(code) {
@@ -116,7 +112,7 @@ describe('sign-in code limits', () => {
     expect(response.status).toBe(429);
   });
 
-  it("does not let one IP use up an address's codes", async () => {
+  it("does not let one IP exhaust an address's codes", async () => {
     await repeatRequest(25, () => requestCode());
 
     const response = await requestCode(EMAIL, '192.0.2.2');

@@ -6,7 +6,7 @@ import type { Database } from '../../infrastructure/database';
 import { describeError } from '../../infrastructure/errorLog';
 import { publishMessages } from '../../infrastructure/publish';
 import { consumeRateLimit } from '../../infrastructure/rateLimit';
-import { addMinutes } from '../../infrastructure/time';
+import { addDays, addMinutes } from '../../infrastructure/time';
 import { findUser } from '../users/service';
 import {
   deleteAccountSessions,
@@ -21,7 +21,7 @@ import {
 import { CODE_LIFETIME_MINUTES, createSignInMail } from './signInMail';
 
 const MAX_CODE_ATTEMPT_COUNT = 5;
-const SESSION_LIFETIME_MINUTES = 90 * 24 * 60;
+const SESSION_LIFETIME_DAYS = 90;
 
 function hashWithSecret(context: AppContext, ...parts: string[]): Buffer {
   return createHmac('sha256', context.config.authSecret).update(parts.join(' ')).digest();
@@ -31,7 +31,7 @@ function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
 }
 
-// One transaction, so that a refused request counts against no limit and one IP cannot use up an address's codes.
+// One transaction, so that a refused request counts against no limit and one IP cannot exhaust an address's codes.
 function consumeCodeLimits(context: AppContext, email: string, clientIp: string): Promise<void> {
   const now = context.clock.now();
   const createSubject = (...parts: string[]): string => hashWithSecret(context, ...parts).toString('base64url');
@@ -66,7 +66,7 @@ export async function sendSignInCode(
 
 export async function createSession(context: AppContext, accountId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  const expiresAt = addMinutes(context.clock.now(), SESSION_LIFETIME_MINUTES);
+  const expiresAt = addDays(context.clock.now(), SESSION_LIFETIME_DAYS);
   await insertSession(context.database, { tokenHash: hashToken(token), accountId, expiresAt });
   return token;
 }

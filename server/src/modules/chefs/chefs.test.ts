@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../test/client';
 import { buildWindow, createListing, createPublishedListing } from '../../../test/factories/listings';
-import { createOrderInStatus } from '../../../test/factories/orders';
+import { createRatedOrder } from '../../../test/factories/trust';
 import { createChef, createCustomer } from '../../../test/factories/users';
 import { context, listNotificationKinds } from '../../../test/testServer';
 
@@ -12,14 +12,8 @@ async function createFollowedChef(options = {}) {
   return { ...published, follower };
 }
 
-async function createRatedOrder(comment: string) {
-  const completed = await createOrderInStatus('completed');
-  await getBody(completed.customer.post(`/orders/${completed.order.id}/rating`, { stars: 5, comment }));
-  return completed;
-}
-
 describe("a chef's profile", () => {
-  it('lists only published dishes with an upcoming window', async () => {
+  it('lists only published listings with an upcoming window', async () => {
     const { chef, pickupPoint } = await createPublishedListing({ chefFields: { bio: 'Pasta on Fridays.' } });
     await createListing(chef, pickupPoint.id, { name: 'Draft', published: false });
     await createListing(chef, pickupPoint.id, { name: 'No windows', windows: [] });
@@ -29,8 +23,8 @@ describe("a chef's profile", () => {
     expect(response.data).toMatchObject({ bio: 'Pasta on Fridays.', listings: [{ name: 'Lasagne' }] });
   });
 
-  it('shows a recent comment with its author and dish', async () => {
-    const { chef, customer } = await createRatedOrder('Still warm.');
+  it('shows a recent comment with its author and listing name', async () => {
+    const { chef, customer } = await createRatedOrder({ comment: 'Still warm.' });
 
     const response = await customer.get(`/chefs/${chef.id}`);
 
@@ -40,7 +34,7 @@ describe("a chef's profile", () => {
   });
 
   it('omits a rating that a moderator removed', async () => {
-    const { chef, customer } = await createRatedOrder('Rude words.');
+    const { chef, customer } = await createRatedOrder({ comment: 'Rude words.' });
     await context.database.updateTable('ratings').set({ removedAt: context.clock.now() }).execute();
 
     const response = await customer.get(`/chefs/${chef.id}`);
@@ -48,7 +42,7 @@ describe("a chef's profile", () => {
     expect(response.data.recentRatings).toEqual([]);
   });
 
-  it('does not exist for a user who does not cook', async () => {
+  it('does not exist for a user who is not a chef', async () => {
     const customer = await createCustomer();
 
     const response = await (await createChef()).get(`/chefs/${customer.id}`);
@@ -77,7 +71,7 @@ describe("a chef's profile", () => {
 });
 
 describe('following a chef', () => {
-  it('lists the chef once, with the count of current dishes', async () => {
+  it('lists the chef once, with the count of current listings', async () => {
     const { chef, follower } = await createFollowedChef();
 
     await getBody(follower.put(`/follows/${chef.id}`));
@@ -114,7 +108,7 @@ describe('following a chef', () => {
 
 describe('updates to followers', () => {
   it.each([
-    ['a new dish', ({ chef, pickupPoint }) => createListing(chef, pickupPoint.id)],
+    ['a new listing', ({ chef, pickupPoint }) => createListing(chef, pickupPoint.id)],
     ['a new window', ({ chef, listing }) => chef.patch(`/listings/${listing.id}`, { windows: [buildWindow()] })],
     [
       'a repeated window',
@@ -151,7 +145,7 @@ describe('updates to followers', () => {
   it.each([
     [23, 1],
     [24, 2],
-  ])('for two dishes %i hours apart number %i', async (hourCount, expectedCount) => {
+  ])('for two listings %i hours apart number %i', async (hourCount, expectedCount) => {
     const { chef, pickupPoint, follower } = await createFollowedChef();
     await createListing(chef, pickupPoint.id);
     context.clock.advance(hourCount * 3600);

@@ -1,7 +1,7 @@
 import type { Database } from '../../infrastructure/database';
 import { addMinutes } from '../../infrastructure/time';
-import { selectIsBlocked } from '../blocks/blockCheck';
 import { enqueueNotifications } from '../notifications/enqueue';
+import { markFollowersNotified } from './repository';
 
 const UPDATE_INTERVAL_MINUTES = 24 * 60;
 
@@ -12,17 +12,10 @@ export async function notifyFollowers(
   now: Date,
 ): Promise<void> {
   const intervalStart = addMinutes(now, -UPDATE_INTERVAL_MINUTES);
-  const follows = await transaction
-    .updateTable('follows')
-    .set({ lastNotifiedAt: now })
-    .where('chefId', '=', listing.chefId)
-    .where(eb => eb.or([eb('lastNotifiedAt', 'is', null), eb('lastNotifiedAt', '<=', intervalStart)]))
-    .where(eb => eb.not(selectIsBlocked(listing.chefId, eb.ref('follows.followerId'))))
-    .returning('followerId')
-    .execute();
+  const followerIds = await markFollowersNotified(transaction, listing.chefId, intervalStart, now);
   await enqueueNotifications(
     transaction,
-    follows.map(follow => ({ userId: follow.followerId, kind: 'followed_chef_update', listingId: listing.id })),
+    followerIds.map(userId => ({ userId, kind: 'followed_chef_update', listingId: listing.id })),
     now,
   );
 }

@@ -1,8 +1,9 @@
 import type { PaymentMethod, Rating } from '@porchplate/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database';
-import type { TimeCursor } from '../../infrastructure/pagination';
+import { listPageRows, type PageRequest } from '../../infrastructure/pagination';
 import type { Tables } from '../../infrastructure/tables';
+import { selectIsBlocked } from '../blocks/blockCheck';
 import { selectIsCurrentListing } from '../listings/repository';
 import { selectHasVerifiedPoint, type UserSummaryRow } from '../users/summary';
 import { selectIsChefAvailable } from './availability';
@@ -48,7 +49,9 @@ export function findVisibleChef(
 /** Most recently followed first. */
 export function listFollowedChefs(
   database: Database,
-  { followerId, now, cursor, rowCount }: { followerId: string; now: Date; cursor?: TimeCursor; rowCount: number },
+  followerId: string,
+  page: PageRequest,
+  now: Date,
 ): Promise<FollowedChefRow[]> {
   const currentListingCount = sql<number>`(
     select count(*)::int from listings join pickup_points on pickup_points.id = listings.pickup_point_id
@@ -57,13 +60,8 @@ export function listFollowedChefs(
   const query = selectVisibleChefs(database, followerId)
     .innerJoin('follows', 'follows.chefId', 'users.id')
     .select(['follows.createdAt as followedAt', currentListingCount.as('currentListingCount')])
-    .where('followerId', '=', followerId)
-    .orderBy('follows.createdAt', 'desc')
-    .orderBy('follows.chefId', 'desc')
-    .limit(rowCount);
-  return (
-    cursor ? query.where(eb => eb(eb.refTuple('follows.createdAt', 'follows.chefId'), '<', eb.tuple(...cursor))) : query
-  ).execute();
+    .where('followerId', '=', followerId);
+  return listPageRows(query, ['follows.createdAt', 'follows.chefId'], 'desc', page);
 }
 
 export function listRecentRatings(
@@ -93,4 +91,22 @@ export async function insertFollow(database: Database, followerId: string, chefI
 
 export async function deleteFollow(database: Database, followerId: string, chefId: string): Promise<void> {
   await database.deleteFrom('follows').where('followerId', '=', followerId).where('chefId', '=', chefId).execute();
+}
+
+/** Marks the chef's unblocked followers who were not notified after intervalStart, and returns their ids. */
+export async function markFollowersNotified(
+  transaction: Database,
+  chefId: string,
+  intervalStart: Date,
+  now: Date,
+): Promise<string[]> {
+  const follows = await transaction
+    .updateTable('follows')
+    .set({ lastNotifiedAt: now })
+    .where('chefId', '=', chefId)
+    .where(eb => eb.or([eb('lastNotifiedAt', 'is', null), eb('lastNotifiedAt', '<=', intervalStart)]))
+    .where(eb => eb.not(selectIsBlocked(chefId, eb.ref('follows.followerId'))))
+    .returning('followerId')
+    .execute();
+  return follows.map(follow => follow.followerId);
 }

@@ -1,7 +1,7 @@
 import type { ChefProfile, FollowedChef, Page, PageQuery } from '@porchplate/contract';
 import type { RequestContext } from '../../context';
 import { createNotFoundError, createValidationError } from '../../infrastructure/apiError';
-import { createPage, decodeCursor, timeCursorSchema } from '../../infrastructure/pagination';
+import { createPage, parsePageQuery, timeCursorSchema } from '../../infrastructure/pagination';
 import { listProfileListings } from '../listings/service';
 import { toUserSummary } from '../users/summary';
 import { deleteFollow, findVisibleChef, insertFollow, listFollowedChefs, listRecentRatings } from './repository';
@@ -27,12 +27,8 @@ export async function getChefProfile(context: RequestContext, chefId: string): P
 }
 
 export async function listFollows(context: RequestContext, query: PageQuery): Promise<Page<FollowedChef>> {
-  const rows = await listFollowedChefs(context.database, {
-    followerId: context.userId,
-    now: context.clock.now(),
-    cursor: decodeCursor(query.cursor, timeCursorSchema),
-    rowCount: query.limit + 1,
-  });
+  const page = parsePageQuery(query, timeCursorSchema);
+  const rows = await listFollowedChefs(context.database, context.userId, page, context.clock.now());
   return createPage(
     rows,
     query.limit,

@@ -1,18 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../test/client';
-import { buildWindow, createListing } from '../../../test/factories/listings';
-import { addOrder, createPickupSlot } from '../../../test/factories/pickupSlots';
+import { buildWindow, TOKYO } from '../../../test/factories/listings';
+import { addListing, addOrder, createPickupSlot } from '../../../test/factories/pickupSlots';
 import { createChef, createCustomer } from '../../../test/factories/users';
 import { context } from '../../../test/testServer';
 
-const TOKYO = { lat: 35.68, lng: 139.76 };
-
 function getDashboard(chef, date?: string) {
   return getBody(chef.get('/dashboard', { params: { date } }));
-}
-
-async function addListing({ chef, pickupPoint }, fields) {
-  return { chef, listing: await createListing(chef, pickupPoint.id, fields) };
 }
 
 describe('GET /dashboard', () => {
@@ -46,6 +40,27 @@ describe('GET /dashboard', () => {
     expect((await customer.get('/dashboard')).status).toBe(403);
   });
 
+  it('omits the orders of other chefs', async () => {
+    await addOrder(await createPickupSlot());
+
+    expect(await getDashboard(await createChef())).toMatchObject({
+      requests: [],
+      pickupSlots: [],
+      openOrderCounts: [],
+    });
+  });
+
+  it('labels a slot as its open orders do', async () => {
+    const slot = await createPickupSlot();
+    await addOrder(slot, 'completed');
+    context.clock.advance(60);
+    await addOrder(slot);
+
+    await getBody(slot.chef.patch(`/pickup-points/${slot.pickupPoint.id}`, { label: 'Front door' }));
+
+    expect((await getDashboard(slot.chef)).pickupSlots).toMatchObject([{ pickupLabel: 'Front door' }]);
+  });
+
   it('joins windows with the same point and times into one slot', async () => {
     const slot = await createPickupSlot();
     await addOrder(slot, 'accepted', { quantity: 2 });
@@ -65,7 +80,7 @@ describe('GET /dashboard', () => {
     ]);
   });
 
-  it('leaves cancelled orders out of the totals', async () => {
+  it('excludes cancelled orders from the totals', async () => {
     const slot = await createPickupSlot();
     await addOrder(slot, 'accepted', { quantity: 2 });
     const { customer, order } = await addOrder(slot, 'requested', { quantity: 5 });

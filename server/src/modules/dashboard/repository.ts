@@ -71,13 +71,3 @@ export function lockOpenSlotOrders(transaction: Database, chefId: string, slot: 
   });
   return lockOrders(transaction, orderExpression.and([isInSlot, IS_OPEN]));
 }
-
-export async function isOwnPickupPoint(database: Database, pickupPointId: string, chefId: string): Promise<boolean> {
-  const point = await database
-    .selectFrom('pickupPoints')
-    .select('id')
-    .where('id', '=', pickupPointId)
-    .where('chefId', '=', chefId)
-    .executeTakeFirst();
-  return point !== undefined;
-}

@@ -1,17 +1,18 @@
-import {
-  OPEN_ORDER_STATUSES,
-  type Dashboard,
-  type DashboardQuery,
-  type Order,
-  type PickupSlot,
-} from '@porchplate/contract';
+import { OPEN_ORDER_STATUSES, type Dashboard, type DashboardQuery, type PickupSlot } from '@porchplate/contract';
 import type { RequestContext } from '../../context';
 import { formatZonedTime } from '../../infrastructure/time';
-import { listOrderDetails } from '../orders/detailsRepository';
+import { listOrderDetails, type OrderDetails } from '../orders/detailsRepository';
 import { toOrder } from '../orders/presenter';
 import { assertChef } from '../users/service';
 import { getChefOverview, listOpenSlots, matchDashboardOrders, type OpenSlotRow } from './repository';
-import { calculateAmountsToCollect, calculatePortionTotals, groupItems, isHoldingPortions, sumValues } from './totals';
+import {
+  calculateAmountsToCollect,
+  calculatePortionTotals,
+  groupItems,
+  isHoldingPortions,
+  sumValues,
+  type Group,
+} from './totals';
 
 type SlotTimes = Omit<OpenSlotRow, 'orderCount'>;
 
@@ -19,7 +20,7 @@ function getCalendarDate(time: Date, timeZone: string): string {
   return formatZonedTime(time, timeZone).slice(0, 'YYYY-MM-DD'.length);
 }
 
-/** A slot that ends at midnight does not reach into the next day. */
+/** A slot that ends at midnight does not overlap the next day. */
 function getLastCalendarDate({ endsAt, timeZone }: SlotTimes): string {
   return getCalendarDate(new Date(endsAt.getTime() - 1), timeZone);
 }
@@ -32,16 +33,16 @@ function getSlotKey({ pickupPointId, startsAt, endsAt }: SlotTimes): string {
   return `${pickupPointId} ${startsAt.getTime()} ${endsAt.getTime()}`;
 }
 
-function toPickupSlot(orders: [Order, ...Order[]]): PickupSlot {
+function toPickupSlot(context: RequestContext, rows: Group<OrderDetails>): PickupSlot {
+  const orders = rows.map(row => toOrder(context, row));
   // A closed order keeps the label that the point had when it closed.
-  const openOrder = orders.find(order => OPEN_ORDER_STATUSES.includes(order.status));
-  const { pickupPointId, startsAt, endsAt, pickupLabel, timeZone } = openOrder ?? orders[0];
+  const row = rows.find(({ status }) => OPEN_ORDER_STATUSES.includes(status)) ?? rows[0];
   return {
-    pickupPointId,
-    startsAt,
-    endsAt,
-    pickupLabel,
-    timeZone,
+    pickupPointId: row.pickupPointId,
+    startsAt: formatZonedTime(row.startsAt, row.timeZone),
+    endsAt: formatZonedTime(row.endsAt, row.timeZone),
+    pickupLabel: row.pickupLabel,
+    timeZone: row.timeZone,
     portionTotals: calculatePortionTotals(orders),
     orders,
   };
@@ -70,7 +71,7 @@ export async function getDashboard(context: RequestContext, query: DashboardQuer
   const pickupSlots = groupItems(rows, getSlotKey)
     .filter(([slot]) => isOverlappingDate(slot, date) || overdueSlotKeys.includes(getSlotKey(slot)))
     .sort(([first], [second]) => first.startsAt.getTime() - second.startsAt.getTime())
-    .map(([first, ...others]) => toPickupSlot([toOrder(context, first), ...others.map(row => toOrder(context, row))]));
+    .map(slotRows => toPickupSlot(context, slotRows));
   const requests = rows
     .filter(row => row.status === 'requested')
     .sort((first, second) => Number(first.responseDeadline) - Number(second.responseDeadline))

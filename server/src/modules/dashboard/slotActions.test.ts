@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../test/client';
-import { buildWindow, createListing } from '../../../test/factories/listings';
-import { addOrder, createPickupSlot, readOrder } from '../../../test/factories/pickupSlots';
+import { buildWindow } from '../../../test/factories/listings';
+import { readOrder } from '../../../test/factories/orders';
+import { addListing, addOrder, createPickupSlot } from '../../../test/factories/pickupSlots';
 import { createChef } from '../../../test/factories/users';
 import { context, getTimeAfter, listNotificationKinds } from '../../../test/testServer';
 
@@ -11,34 +12,30 @@ function postSlotAction({ chef, slotKey }, action: string, fields = {}) {
   );
 }
 
-async function addListing({ chef, pickupPoint }, fields) {
-  return { chef, listing: await createListing(chef, pickupPoint.id, fields) };
-}
-
 describe('changing the status of a slot', () => {
-  it('accepts each dish with its own ready time', async () => {
+  it('accepts each order with its listing’s ready time', async () => {
     const slot = await createPickupSlot({ listingFields: { preparationMinutes: 10 } });
-    const quick = await addOrder(slot);
-    const slow = await addOrder(await addListing(slot, { preparationMinutes: 90 }));
+    const shortPreparation = await addOrder(slot);
+    const longPreparation = await addOrder(await addListing(slot, { preparationMinutes: 90 }));
 
     await postSlotAction(slot, 'accept');
 
-    expect((await readOrder(slot.chef, quick.order)).readyAt).toBe('2027-03-01T13:00:00.000+00:00');
-    expect((await readOrder(slot.chef, slow.order)).readyAt).toBe('2027-03-01T13:30:00.000+00:00');
+    expect((await readOrder(slot.chef, shortPreparation.order)).readyAt).toBe('2027-03-01T13:00:00.000+00:00');
+    expect((await readOrder(slot.chef, longPreparation.order)).readyAt).toBe('2027-03-01T13:30:00.000+00:00');
   });
 
-  it('leaves an order with a note for the chef to read', async () => {
+  it('skips an order that has a note', async () => {
     const slot = await createPickupSlot();
-    const plain = await addOrder(slot);
-    const noted = await addOrder(slot, 'requested', { note: 'No nuts' });
+    const withoutNote = await addOrder(slot);
+    const withNote = await addOrder(slot, 'requested', { note: 'No nuts' });
 
     expect(await postSlotAction(slot, 'accept')).toEqual({
-      updatedOrderIds: [plain.order.id],
-      skippedOrders: [{ orderId: noted.order.id, reason: 'has_note' }],
+      updatedOrderIds: [withoutNote.order.id],
+      skippedOrders: [{ orderId: withNote.order.id, reason: 'has_note' }],
     });
   });
 
-  it('leaves another time’s orders alone', async () => {
+  it('does not change the orders of another slot', async () => {
     const slot = await createPickupSlot();
     await addOrder(await addListing(slot, { windows: [buildWindow({ endsAt: getTimeAfter(120) })] }));
 
@@ -55,15 +52,15 @@ describe('changing the status of a slot', () => {
     ]);
   });
 
-  it('reports the orders that are a step behind, and not those that are ahead', async () => {
+  it('reports orders in an earlier status as skipped, and omits those in a later one', async () => {
     const slot = await createPickupSlot();
-    const behind = await addOrder(slot, 'requested');
-    const due = await addOrder(slot, 'accepted', { note: 'No nuts' });
+    const requested = await addOrder(slot, 'requested');
+    const accepted = await addOrder(slot, 'accepted', { note: 'No nuts' });
     await addOrder(slot, 'ready');
 
     expect(await postSlotAction(slot, 'prepare')).toEqual({
-      updatedOrderIds: [due.order.id],
-      skippedOrders: [{ orderId: behind.order.id, reason: 'invalid_transition' }],
+      updatedOrderIds: [accepted.order.id],
+      skippedOrders: [{ orderId: requested.order.id, reason: 'invalid_transition' }],
     });
   });
 

@@ -6,7 +6,7 @@ import {
   type PickupSlot,
 } from '@porchplate/contract';
 
-type Group<Item> = [Item, ...Item[]];
+export type Group<Item> = [Item, ...Item[]];
 
 /** Groups keep the order of their first items. */
 export function groupItems<Item>(items: Item[], getKey: (item: Item) => string): Group<Item>[] {

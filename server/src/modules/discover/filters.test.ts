@@ -1,9 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createListingAtDistance, listDiscoverNames, searchDiscover } from '../../../test/factories/discover';
-import { buildWindow, createPublishedListing } from '../../../test/factories/listings';
+import { buildWindow, createPublishedListing, TOKYO } from '../../../test/factories/listings';
 import { createCustomer } from '../../../test/factories/users';
-
-const TOKYO = { lat: 35.68, lng: 139.76 };
 
 describe('the pickup time filter, at 12:00 on 1 March in London', () => {
   it.each([
@@ -40,7 +38,7 @@ describe('the pickup time filter, at 12:00 on 1 March in London', () => {
 });
 
 describe('the allergen and dietary filters', () => {
-  it('hides dishes with peanuts and dishes with no declaration when peanuts are excluded', async () => {
+  it('hides listings with peanuts and listings with no declaration when peanuts are excluded', async () => {
     await createListingAtDistance(100, { name: 'Satay', allergens: ['peanuts', 'soy'] });
     await createListingAtDistance(200, { name: 'Undeclared', allergens: null });
     await createListingAtDistance(300, { name: 'Declares none', allergens: [] });
@@ -51,7 +49,7 @@ describe('the allergen and dietary filters', () => {
     expect(names).toEqual(['Declares none', 'Cheesecake']);
   });
 
-  it('keeps undeclared dishes when the list of excluded allergens is empty', async () => {
+  it('keeps undeclared listings when the list of excluded allergens is empty', async () => {
     await createPublishedListing({ listingFields: { allergens: null } });
 
     expect(await listDiscoverNames(await createCustomer(), { excludeAllergens: '' })).toEqual(['Lasagne']);
@@ -85,7 +83,7 @@ describe('search', () => {
     ['Cyrillic', 'борщ', 'Борщ'],
     ['operator characters', "pie & !(:* \\ '", 'Apple pie'],
     ["the chef's name", 'pirya', 'Dal'],
-    ['both the dish and the chef', 'priya dal', 'Dal'],
+    ['both the listing and the chef', 'priya dal', 'Dal'],
     ['only spaces', '  ', 'Dal'],
   ])('matches a query with %s', async (_description, q, name) => {
     await createPublishedListing({ listingFields: { name } });

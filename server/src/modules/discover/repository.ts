@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../infrastructure/database';
 import { selectIsBlocked } from '../blocks/blockCheck';
-import type { ListingSummaryRow } from '../listings/mapping';
+import type { ListingSummaryRow } from '../listings/presenter';
 import type { PickupWindowRow } from '../listings/tables';
 import type { PickupPointRow } from '../pickupPoints/tables';
 import { selectUserSummary } from '../users/summary';
@@ -145,4 +145,23 @@ export async function searchListings(database: Database, search: ListingSearch):
   return isScanComplete
     ? nearestRows.filter(row => row.distanceMeters <= search.maxDistanceMeters)
     : listCardRows(database, search, selectContentCandidates(search));
+}
+
+/** Returns the number of rows pruned. Skips locked rows, so that it never waits for a chef's edit or another server. */
+export async function pruneSearchIndex(database: Database, now: Date, maxRowCount: number): Promise<number> {
+  const { rows } = await sql`
+    with due as (
+      select listing_id, pickup_times * multirange(tstzrange(${now}, null)) as remaining_times from discover_listings
+      where get_first_end(pickup_times) <= ${now}
+      limit ${maxRowCount}
+      for update skip locked
+    ), deleted as (
+      delete from discover_listings where listing_id in (select listing_id from due where isempty(remaining_times))
+    ), updated as (
+      update discover_listings set pickup_times = remaining_times from due
+      where discover_listings.listing_id = due.listing_id and not isempty(remaining_times)
+    )
+    select from due
+  `.execute(database);
+  return rows.length;
 }

@@ -9,7 +9,7 @@ import {
 } from '@porchplate/contract';
 import type { RequestContext } from '../../context';
 import { decodeCursor } from '../../infrastructure/pagination';
-import { createCardPage } from './card';
+import { createCardPage } from './presenter';
 import { discoverCursorSchema, searchListings, type ListingCardRow, type ListingSearch } from './repository';
 import { getPickupTimeRange } from './timeRange';
 

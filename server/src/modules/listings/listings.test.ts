@@ -116,7 +116,7 @@ describe('editing a listing', () => {
     expect(response.status).toBe(404);
   });
 
-  it('tells the customers of open orders about a new point', async () => {
+  it('notifies the customers of open orders of a new point', async () => {
     const { chef, customer, listing } = await createOrderInStatus('requested');
     const newPoint = await createPickupPoint(chef);
 
@@ -140,6 +140,34 @@ describe('editing a listing', () => {
     await getBody(chef.patch(`/listings/${listing.id}`, listing));
 
     expect(await listNotificationKinds(customer.id)).toEqual([]);
+  });
+
+  it('refuses a move to a revoked point', async () => {
+    const { chef, listing } = await createPublishedListing();
+    const revokedPoint = await createPickupPoint(chef);
+    await getBody(chef.post(`/pickup-points/${revokedPoint.id}/revoke`));
+
+    const response = await chef.patch(`/listings/${listing.id}`, { pickupPointId: revokedPoint.id });
+
+    expect(response.data.error.code).toBe('pickup_point_revoked');
+  });
+
+  it("refuses another chef's photo", async () => {
+    const { chef, listing } = await createPublishedListing();
+    const photo = await createPhoto(await createChef(), 'listing');
+
+    const response = await chef.patch(`/listings/${listing.id}`, { photoId: photo.id });
+
+    expect(response.data.error.field).toBe('photoId');
+  });
+
+  it('refuses to publish for a user who is no longer a chef', async () => {
+    const { chef, listing } = await createPublishedListing();
+    await getBody(chef.put('/me', { displayName: 'Priya', isChef: false }));
+
+    const response = await chef.patch(`/listings/${listing.id}`, { published: true });
+
+    expect(response.data.error.code).toBe('forbidden');
   });
 
   it('refuses to publish at a revoked point', async () => {

@@ -1,7 +1,7 @@
 import type { PaymentMethod } from '@porchplate/contract';
 import { sql, type Insertable, type RawBuilder, type SelectQueryBuilder, type Updateable } from 'kysely';
 import type { Database } from '../../infrastructure/database';
-import type { TimeCursor } from '../../infrastructure/pagination';
+import { listPageRows, type PageRequest } from '../../infrastructure/pagination';
 import type { Tables } from '../../infrastructure/tables';
 import { selectIsChefAvailable } from '../chefs/availability';
 import type { PickupPointRow } from '../pickupPoints/tables';
@@ -60,20 +60,9 @@ export function findVisibleListing(
 }
 
 /** Newest first. */
-export function listChefListings(
-  database: Database,
-  chefId: string,
-  cursor: TimeCursor | undefined,
-  rowCount: number,
-): Promise<ListingDetailRow[]> {
-  const query = selectListingDetails(database, chefId)
-    .where('listings.chefId', '=', chefId)
-    .orderBy('listings.createdAt', 'desc')
-    .orderBy('listings.id', 'desc')
-    .limit(rowCount);
-  return (
-    cursor ? query.where(eb => eb(eb.refTuple('listings.createdAt', 'listings.id'), '<', eb.tuple(...cursor))) : query
-  ).execute();
+export function listChefListings(database: Database, chefId: string, page: PageRequest): Promise<ListingDetailRow[]> {
+  const query = selectListingDetails(database, chefId).where('listings.chefId', '=', chefId);
+  return listPageRows(query, ['listings.createdAt', 'listings.id'], 'desc', page);
 }
 
 /** Newest first. */

@@ -1,7 +1,7 @@
 import { isWindowStartInPast, LIMITS, type PickupWindowInput } from '@porchplate/contract';
 import { ApiError, createValidationError } from '../../infrastructure/apiError';
 import type { Database } from '../../infrastructure/database';
-import { addMinutes } from '../../infrastructure/time';
+import { addDays, addMinutes } from '../../infrastructure/time';
 import { assertNoOpenOrders, rescheduleOpenOrders } from '../orders/openOrders';
 import type { PickupWindowRow } from './tables';
 import { deleteWindows, insertWindows, listEditableWindows, updateWindow, type WindowValues } from './windowRepository';
@@ -28,7 +28,7 @@ export function assertStartAllowed(startsAt: Date, field: string, now: Date): vo
   if (isWindowStartInPast(startsAt, now)) {
     throw createValidationError(field, 'a window must not start in the past');
   }
-  if (startsAt > addMinutes(now, MAX_START_DELAY_DAYS * 24 * 60)) {
+  if (startsAt > addDays(now, MAX_START_DELAY_DAYS)) {
     throw createValidationError(field, `a window must start within ${MAX_START_DELAY_DAYS} days`);
   }
 }
@@ -62,23 +62,23 @@ function planWindowEdits(storedWindows: PickupWindowRow[], inputs: PickupWindowI
       created.push(values);
       continue;
     }
-    const stored = omittedWindows.get(input.id);
-    if (!stored) {
+    const storedWindow = omittedWindows.get(input.id);
+    if (!storedWindow) {
       throw createValidationError(`windows.${inputIndex}.id`, 'must name a window of this listing, and only once');
     }
     omittedWindows.delete(input.id);
 
-    const isStartChanged = !isSameTime(values.startsAt, stored.startsAt);
+    const isStartChanged = !isSameTime(values.startsAt, storedWindow.startsAt);
     if (isStartChanged) {
       assertStartAllowed(values.startsAt, `windows.${inputIndex}.startsAt`, now);
     }
-    const isEndChanged = !isSameTime(values.endsAt, stored.endsAt);
+    const isEndChanged = !isSameTime(values.endsAt, storedWindow.endsAt);
     if (isEndChanged) {
       assertEndAllowed(values.endsAt, `windows.${inputIndex}.endsAt`, now);
     }
     const isRescheduled = isStartChanged || isEndChanged;
-    if (isRescheduled || values.portions !== stored.portions) {
-      updated.push({ window: { ...stored, ...values }, isRescheduled, inputIndex });
+    if (isRescheduled || values.portions !== storedWindow.portions) {
+      updated.push({ window: { ...storedWindow, ...values }, isRescheduled, inputIndex });
     }
   }
   return { created, updated, deletedIds: [...omittedWindows.keys()] };
@@ -103,15 +103,11 @@ export async function saveWindows(
   for (const { window } of updated.filter(update => update.isRescheduled)) {
     await rescheduleOpenOrders(transaction, window, now);
   }
-  for (const { window, inputIndex } of updated.toSorted((a, b) => a.window.id.localeCompare(b.window.id))) {
+  const updatesInLockOrder = updated.toSorted((first, second) => first.window.id.localeCompare(second.window.id));
+  for (const { window, inputIndex } of updatesInLockOrder) {
     if (!(await updateWindow(transaction, window))) {
-      throw new ApiError(
-        'portions_below_taken',
-        `portions ${window.portions} is below portionsTaken of window ${window.id}`,
-        {
-          field: `windows.${inputIndex}.portions`,
-        },
-      );
+      const message = `portions ${window.portions} is below portionsTaken of window ${window.id}`;
+      throw new ApiError('portions_below_taken', message, { field: `windows.${inputIndex}.portions` });
     }
   }
   await deleteWindows(transaction, deletedIds);

@@ -1,18 +1,16 @@
-import { isWindowStartInPast, LIMITS } from '@porchplate/contract';
+import { isWindowStartInPast, MAX_WINDOW_DURATION_MS } from '@porchplate/contract';
 import moment from 'moment-timezone';
 import { createNotFoundError } from '../../infrastructure/apiError';
 import type { Database } from '../../infrastructure/database';
 import { assertStartAllowed, assertWindowCountAllowed, isSameTime } from './windowEdits';
 import { insertWindows, listEditableWindows, type WindowValues } from './windowRepository';
 
-const MAX_DURATION_MS = LIMITS.maxWindowDurationHours * 3_600_000;
-
 function shiftWindow(window: WindowValues, weekCount: number, timeZone: string): WindowValues {
   const shiftTime = (time: Date): number => moment.tz(time, timeZone).add(weekCount, 'weeks').valueOf();
   const startMs = shiftTime(window.startsAt);
   const localDurationMs = shiftTime(window.endsAt) - startMs;
   // A change of UTC offset inside the window can make its local times an invalid duration.
-  const isDurationValid = localDurationMs > 0 && localDurationMs <= MAX_DURATION_MS;
+  const isDurationValid = localDurationMs > 0 && localDurationMs <= MAX_WINDOW_DURATION_MS;
   const durationMs = isDurationValid ? localDurationMs : window.endsAt.getTime() - window.startsAt.getTime();
   return { startsAt: new Date(startMs), endsAt: new Date(startMs + durationMs), portions: window.portions };
 }
@@ -30,7 +28,7 @@ export async function insertWeeklyWindows(
   const storedWindows = await listEditableWindows(transaction, listing.id, [windowId], now);
   const source = storedWindows.find(window => window.id === windowId);
   if (!source) {
-    throw createNotFoundError('window', windowId);
+    throw createNotFoundError('pickup window', windowId);
   }
   const copies = Array.from({ length: weekCount }, (_, index) => shiftWindow(source, index + 1, listing.timeZone))
     .filter(copy => !isWindowStartInPast(copy.startsAt, now))

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../test/client';
-import { buildWindow, createPublishedListing } from '../../../test/factories/listings';
+import { buildWindow, createPublishedListing, TOKYO } from '../../../test/factories/listings';
 import { createOrderInStatus } from '../../../test/factories/orders';
 import { createCustomer } from '../../../test/factories/users';
 import { context, getTimeAfter, listNotificationKinds } from '../../../test/testServer';
@@ -38,7 +38,7 @@ describe('a new window, at 12:00 on 1 March', () => {
   });
 
   it("has the point's UTC offset", async () => {
-    const { pickupWindow } = await createPublishedListing({ pointFields: { lat: 35.68, lng: 139.76 } });
+    const { pickupWindow } = await createPublishedListing({ pointFields: TOKYO });
 
     expect(pickupWindow.startsAt).toBe('2027-03-01T22:00:00.000+09:00');
   });
@@ -146,7 +146,7 @@ describe('editing windows', () => {
     expect(response.data.windows[0].remainingPortions).toBe(7);
   });
 
-  it('tells the customers of a moved window', async () => {
+  it('notifies the customers of a moved window', async () => {
     const ordered = await createOrderInStatus('requested');
 
     await patchWindows(ordered, [{ ...ordered.pickupWindow, startsAt: getTimeAfter(90) }]);
@@ -165,7 +165,7 @@ it('hides an ended window from a customer', async () => {
 });
 
 describe('repeating a window', () => {
-  it('keeps Friday 18:00 in London across the change to summer time', async () => {
+  it('keeps Friday 18:00 in London across the start of daylight saving time', async () => {
     const response = await repeatWindow(await createPublishedListing({ windowFields: FRIDAY_WINDOW }), 1);
 
     expect(response).toMatchObject({
@@ -179,7 +179,7 @@ describe('repeating a window', () => {
     });
   });
 
-  it('stays within 8 hours on the night that the clocks go back', async () => {
+  it('stays within 8 hours on the night that daylight saving time ends', async () => {
     const windowFields = { startsAt: '2027-10-23T22:00:00+01:00', endsAt: '2027-10-24T06:00:00+01:00' };
 
     const response = await repeatWindow(await createPublishedListing({ windowFields }), 1);

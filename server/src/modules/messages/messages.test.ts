@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { getBody } from '../../../test/client';
-import { advanceOrder, createOrderInStatus } from '../../../test/factories/orders';
-import { readOrder } from '../../../test/factories/pickupSlots';
+import { getBody, repeatRequest } from '../../../test/client';
+import { advanceOrder, createOrderInStatus, readOrder } from '../../../test/factories/orders';
 import { createCustomer } from '../../../test/factories/users';
 import { openSocket } from '../../../test/socket';
 import { listNotificationKinds } from '../../../test/testServer';
@@ -26,6 +25,13 @@ describe('sending a message', () => {
     const { customer, order } = await createOrderInStatus(status);
 
     expect((await postMessage(customer, order)).status).toBe(expectedStatus);
+  });
+
+  it('is refused on a cancelled order', async () => {
+    const { customer, order } = await createOrderInStatus('accepted');
+    await getBody(customer.post(`/orders/${order.id}/cancel`, { reason: 'Stuck at work' }));
+
+    expect((await postMessage(customer, order)).data.error.code).toBe('chat_closed');
   });
 
   it('publishes it to the two parties only', async () => {
@@ -73,7 +79,7 @@ describe('sending a message', () => {
 
   it('is limited to 120 a minute', async () => {
     const { customer, order } = await createOrderInStatus('requested');
-    await Promise.all(Array.from({ length: 120 }, () => postMessage(customer, order)));
+    await repeatRequest(120, () => postMessage(customer, order));
 
     expect((await postMessage(customer, order)).status).toBe(429);
   });
@@ -113,6 +119,14 @@ describe('reading messages', () => {
     const { nextCursor } = await getBody(chef.get(`/orders/${order.id}/messages?limit=1`));
 
     expect(await listBodies(chef, order, `?cursor=${nextCursor}`)).toEqual(['second', 'first']);
+  });
+
+  it('omits the messages of other orders', async () => {
+    const other = await createOrderInStatus('accepted');
+    await getBody(postMessage(other.customer, other.order));
+    const { customer, order } = await createOrderInStatus('accepted');
+
+    expect(await listBodies(customer, order)).toEqual([]);
   });
 
   it('still works after the order closes', async () => {

@@ -1,5 +1,6 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../infrastructure/database';
+import { listPageRows, type PageRequest } from '../../infrastructure/pagination';
 import { selectIsBlocked } from '../blocks/blockCheck';
 import { selectIsAccountActive } from '../orders/repository';
 import type { MessageRow, MessageTables } from './tables';
@@ -24,19 +25,10 @@ export function listMessagesByKey(
     .execute();
 }
 
-/** Returns up to limit + 1 rows, newest first. */
-export function listMessagePage(
-  database: Database,
-  orderId: string,
-  { beforeSequenceNumber, limit }: { beforeSequenceNumber: string | undefined; limit: number },
-): Promise<MessageRow[]> {
-  const query = database
-    .selectFrom('messages')
-    .selectAll()
-    .where('orderId', '=', orderId)
-    .orderBy('sequenceNumber', 'desc')
-    .limit(limit + 1);
-  return (beforeSequenceNumber ? query.where('sequenceNumber', '<', beforeSequenceNumber) : query).execute();
+/** Newest first. */
+export function listOrderMessages(database: Database, orderId: string, page: PageRequest): Promise<MessageRow[]> {
+  const query = database.selectFrom('messages').selectAll().where('orderId', '=', orderId);
+  return listPageRows(query, ['sequenceNumber'], 'desc', page);
 }
 
 export async function markReceivedMessagesRead(database: Database, orderId: string, readerId: string): Promise<void> {

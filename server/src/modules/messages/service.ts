@@ -2,7 +2,7 @@ import { IN_PROGRESS_STATUSES, type Message, type Page, type PageQuery } from '@
 import type { RequestContext } from '../../context';
 import { ApiError } from '../../infrastructure/apiError';
 import type { Database } from '../../infrastructure/database';
-import { createPage, decodeCursor, sequenceCursorSchema } from '../../infrastructure/pagination';
+import { createPage, parsePageQuery, sequenceCursorSchema } from '../../infrastructure/pagination';
 import { publishMessages, type BusMessage } from '../../infrastructure/publish';
 import { consumeRateLimit } from '../../infrastructure/rateLimit';
 import { enqueueNotifications } from '../notifications/enqueue';
@@ -12,8 +12,8 @@ import { lockUsers } from '../orders/repository';
 import type { OrderRow } from '../orders/tables';
 import {
   insertMessages,
-  listMessagePage,
   listMessagesByKey,
+  listOrderMessages,
   listReachableUserIds,
   markReceivedMessagesRead,
 } from './repository';
@@ -114,15 +114,10 @@ export async function createMessage(context: RequestContext, orderId: string, dr
   return toMessage(message);
 }
 
-export async function listMessages(
-  context: RequestContext,
-  orderId: string,
-  { cursor, limit }: PageQuery,
-): Promise<Page<Message>> {
+export async function listMessages(context: RequestContext, orderId: string, query: PageQuery): Promise<Page<Message>> {
   await getOwnOrder(context.database, orderId, context.userId);
-  const beforeSequenceNumber = decodeCursor(cursor, sequenceCursorSchema)?.[0];
-  const rows = await listMessagePage(context.database, orderId, { beforeSequenceNumber, limit });
-  return createPage(rows, limit, row => [row.sequenceNumber], toMessage);
+  const rows = await listOrderMessages(context.database, orderId, parsePageQuery(query, sequenceCursorSchema));
+  return createPage(rows, query.limit, row => [row.sequenceNumber], toMessage);
 }
 
 export async function markMessagesRead(context: RequestContext, orderId: string): Promise<void> {

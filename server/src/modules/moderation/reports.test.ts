@@ -2,8 +2,7 @@ import { SESSION_ENDED_CLOSE_CODE } from '@porchplate/contract';
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../test/client';
 import { listDiscoverNames } from '../../../test/factories/discover';
-import { createOrderInStatus } from '../../../test/factories/orders';
-import { readOrder } from '../../../test/factories/pickupSlots';
+import { createOrderInStatus, readOrder } from '../../../test/factories/orders';
 import {
   createMessage,
   createRatedChef,

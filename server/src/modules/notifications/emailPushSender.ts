@@ -6,11 +6,11 @@ import { renderMail } from '../../infrastructure/mailLayout';
 import type { PushSender } from '../../infrastructure/pushSender';
 import { findRecipient, hasRecentPredecessor } from './repository';
 
-/** These are over before an e-mail is read. */
+/** These kinds are stale by the time an e-mail is read. */
 const IN_APP_ONLY_KINDS: NotificationKind[] = ['nearby', 'handed_over'];
 
-/** A chat sends one e-mail, and the next after a pause this long. */
-const CHAT_PAUSE_MINUTES = 15;
+/** A chat message is mailed only if the previous one is at least this old. */
+const CHAT_MAIL_DEBOUNCE_MINUTES = 15;
 
 /** Sends the notifications that matter with the app closed by e-mail. */
 export function createEmailPushSender(database: Database, mailer: Mailer): PushSender {
@@ -19,7 +19,7 @@ export function createEmailPushSender(database: Database, mailer: Mailer): PushS
       if (IN_APP_ONLY_KINDS.includes(kind)) {
         return;
       }
-      if (kind === 'message' && (await hasRecentPredecessor(database, notificationId, CHAT_PAUSE_MINUTES))) {
+      if (kind === 'message' && (await hasRecentPredecessor(database, notificationId, CHAT_MAIL_DEBOUNCE_MINUTES))) {
         return;
       }
       const recipient = await findRecipient(database, userId);

@@ -1,11 +1,11 @@
-import type { NotificationKind, NotificationSettings } from '@porchplate/contract';
+import { idParamsSchema, type NotificationKind, type NotificationSettings } from '@porchplate/contract';
 import type { TaskList } from 'graphile-worker';
 import type { AppContext } from '../../context';
 import { addDays } from '../../infrastructure/time';
 import type { TimedRule } from '../../jobs/timedRule';
 import { DELIVERY_TASK_NAME } from './enqueue';
+import { toNotification } from './presenter';
 import { deleteNotificationsBefore, findNotification, findRecipient } from './repository';
-import { toNotification } from './text';
 
 const RETENTION_DAYS = 90;
 const PURGE_BATCH_SIZE = 50_000;
@@ -29,7 +29,7 @@ async function deliverNotification(context: AppContext, notificationId: string):
 }
 
 export function createNotificationTasks(context: AppContext): TaskList {
-  return { [DELIVERY_TASK_NAME]: payload => deliverNotification(context, (payload as { id: string }).id) };
+  return { [DELIVERY_TASK_NAME]: payload => deliverNotification(context, idParamsSchema.parse(payload).id) };
 }
 
 function purgeNotifications(context: AppContext): Promise<void> {

@@ -1,6 +1,7 @@
 import type { Allergen, Language, NotificationKind, NotificationSettings, OrderActor } from '@porchplate/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database';
+import { listPageRows, type PageRequest } from '../../infrastructure/pagination';
 import type { Tables } from '../../infrastructure/tables';
 
 /** A notification with the current state of its subject. The columns of the other subject types are null. */
@@ -68,19 +69,14 @@ function selectNotifications(database: Database): SelectQueryBuilder<Tables, 'no
     ]);
 }
 
+/** Newest first. */
 export function listUserNotifications(
   database: Database,
   userId: string,
-  { beforeSequenceNumber, limit }: { beforeSequenceNumber?: string; limit: number },
+  page: PageRequest,
 ): Promise<NotificationRow[]> {
-  return selectNotifications(database)
-    .where('notifications.userId', '=', userId)
-    .$if(beforeSequenceNumber !== undefined, query =>
-      query.where('notifications.sequenceNumber', '<', beforeSequenceNumber!),
-    )
-    .orderBy('notifications.sequenceNumber', 'desc')
-    .limit(limit)
-    .execute();
+  const query = selectNotifications(database).where('notifications.userId', '=', userId);
+  return listPageRows(query, ['notifications.sequenceNumber'], 'desc', page);
 }
 
 export function findNotification(database: Database, notificationId: string): Promise<NotificationRow | undefined> {

@@ -7,8 +7,13 @@ import {
   unreadCountSchema,
 } from '@porchplate/contract';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { countUnreadNotifications, markNotificationsRead } from './repository';
-import { getNotification, listNotifications, markNotificationRead } from './service';
+import {
+  getNotification,
+  getUnreadCount,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from './service';
 
 export const notificationRoutes: FastifyPluginAsyncZod = async app => {
   app.get(
@@ -17,8 +22,8 @@ export const notificationRoutes: FastifyPluginAsyncZod = async app => {
     request => listNotifications(request.context, request.query),
   );
 
-  app.get('/notifications/unread-count', { schema: { response: { 200: unreadCountSchema } } }, ({ context }) =>
-    countUnreadNotifications(context.database, context.userId),
+  app.get('/notifications/unread-count', { schema: { response: { 200: unreadCountSchema } } }, request =>
+    getUnreadCount(request.context),
   );
 
   app.get(
@@ -27,8 +32,8 @@ export const notificationRoutes: FastifyPluginAsyncZod = async app => {
     request => getNotification(request.context, request.params.id),
   );
 
-  app.post('/notifications/read', { schema: { response: { 204: noContentSchema } } }, async ({ context }, reply) => {
-    await markNotificationsRead(context.database, { userId: context.userId });
+  app.post('/notifications/read', { schema: { response: { 204: noContentSchema } } }, async (request, reply) => {
+    await markAllNotificationsRead(request.context);
     return reply.status(204).send();
   });
 

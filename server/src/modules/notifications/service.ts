@@ -1,9 +1,15 @@
-import type { Notification, Page, PageQuery } from '@porchplate/contract';
+import type { Notification, Page, PageQuery, UnreadCount } from '@porchplate/contract';
 import type { RequestContext } from '../../context';
 import { createNotFoundError } from '../../infrastructure/apiError';
-import { createPage, decodeCursor, sequenceCursorSchema } from '../../infrastructure/pagination';
-import { findNotification, listUserNotifications, markNotificationsRead, type NotificationRow } from './repository';
-import { toNotification } from './text';
+import { createPage, parsePageQuery, sequenceCursorSchema } from '../../infrastructure/pagination';
+import { toNotification } from './presenter';
+import {
+  countUnreadNotifications,
+  findNotification,
+  listUserNotifications,
+  markNotificationsRead,
+  type NotificationRow,
+} from './repository';
 
 async function getOwnNotification(context: RequestContext, notificationId: string): Promise<NotificationRow> {
   const row = await findNotification(context.database, notificationId);
@@ -13,17 +19,15 @@ async function getOwnNotification(context: RequestContext, notificationId: strin
   return row;
 }
 
-export async function listNotifications(
-  context: RequestContext,
-  { cursor, limit }: PageQuery,
-): Promise<Page<Notification>> {
-  const rows = await listUserNotifications(context.database, context.userId, {
-    beforeSequenceNumber: decodeCursor(cursor, sequenceCursorSchema)?.[0],
-    limit: limit + 1,
-  });
+export async function listNotifications(context: RequestContext, query: PageQuery): Promise<Page<Notification>> {
+  const rows = await listUserNotifications(
+    context.database,
+    context.userId,
+    parsePageQuery(query, sequenceCursorSchema),
+  );
   return createPage(
     rows,
-    limit,
+    query.limit,
     row => [row.sequenceNumber],
     row => toNotification(row, context.language),
   );
@@ -36,4 +40,12 @@ export async function getNotification(context: RequestContext, notificationId: s
 export async function markNotificationRead(context: RequestContext, notificationId: string): Promise<void> {
   const { id, userId } = await getOwnNotification(context, notificationId);
   await markNotificationsRead(context.database, { id, userId });
+}
+
+export function markAllNotificationsRead(context: RequestContext): Promise<void> {
+  return markNotificationsRead(context.database, { userId: context.userId });
+}
+
+export function getUnreadCount(context: RequestContext): Promise<UnreadCount> {
+  return countUnreadNotifications(context.database, context.userId);
 }

@@ -1,19 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { getBody } from '../../../test/client';
-import { createPublishedListing } from '../../../test/factories/listings';
-import { createOrderInStatus, getRemainingPortions, postOrder } from '../../../test/factories/orders';
-import { readOrder } from '../../../test/factories/pickupSlots';
+import { getBody, repeatRequest } from '../../../test/client';
+import { createPublishedListing, TOKYO } from '../../../test/factories/listings';
+import { createOrderInStatus, getRemainingPortions, postOrder, readOrder } from '../../../test/factories/orders';
 import { createCustomer } from '../../../test/factories/users';
 import { openSocket } from '../../../test/socket';
 import { context, listNotificationKinds } from '../../../test/testServer';
 
 async function createOffer(options = {}) {
   return { ...(await createPublishedListing(options)), customer: await createCustomer() };
-}
-
-function repeatRequest(count: number, sendRequest) {
-  return Promise.all(Array.from({ length: count }, (_, index) => sendRequest(index)));
 }
 
 function countOutcomes(responses) {
@@ -62,12 +57,12 @@ describe('POST /orders', () => {
   });
 
   it('writes times with the UTC offset of the pickup point', async () => {
-    const { order } = await createOrderInStatus('requested', { pointFields: { lat: 35.68, lng: 139.76 } });
+    const { order } = await createOrderInStatus('requested', { pointFields: TOKYO });
 
     expect(order.startsAt).toBe('2027-03-01T22:00:00.000+09:00');
   });
 
-  it('keeps the name, price and allergens that it was placed with', async () => {
+  it('keeps the name, price and allergens that it was created with', async () => {
     const { chef, customer, listing, order } = await createOrderInStatus('requested', {
       listingFields: { allergens: ['milk'] },
     });
@@ -109,13 +104,13 @@ describe('POST /orders', () => {
     expect((await postOrder(customer, listing)).status).toBe(status);
   });
 
-  it('refuses the chef their own dish', async () => {
+  it('refuses the chef’s own listing', async () => {
     const { chef, listing } = await createPublishedListing();
 
     expect((await postOrder(chef, listing)).data.error.code).toBe('own_listing');
   });
 
-  it('refuses a dish whose point is revoked', async () => {
+  it('refuses a listing whose point is revoked', async () => {
     const { chef, customer, listing, pickupPoint } = await createOffer();
     await getBody(chef.post(`/pickup-points/${pickupPoint.id}/revoke`));
 

@@ -129,10 +129,12 @@ export async function createOrder(
       .execute(transaction => insertRequestedOrder(transaction, context, request, idempotencyKey));
     return toOrder(context, order);
   } catch (error) {
-    // A repeated key always ends in a refusal, though not always in idempotency_key_reused: the price may have changed
+    if (!(error instanceof ApiError) || !idempotencyKey) {
+      throw error;
+    }
+    // A repeated key always raises an ApiError, though not always idempotency_key_reused: the price may have changed
     // since. Looking for the first order only here saves a query on every new one.
-    const firstOrder =
-      error instanceof ApiError && idempotencyKey && (await findRepeatedOrder(context, request, idempotencyKey));
+    const firstOrder = await findRepeatedOrder(context, request, idempotencyKey);
     if (!firstOrder) {
       throw error;
     }

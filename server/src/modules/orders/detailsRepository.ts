@@ -1,5 +1,4 @@
 import {
-  IN_PROGRESS_STATUSES,
   CLOSED_ORDER_STATUSES,
   type ListOrdersQuery,
   type OrderStatusChange,
@@ -7,13 +6,13 @@ import {
 } from '@porchplate/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database';
-import type { TimeCursor } from '../../infrastructure/pagination';
+import { listPageRows, type PageRequest } from '../../infrastructure/pagination';
 import type { Tables } from '../../infrastructure/tables';
 import { selectPickupPointJson, type PickupPointJson } from '../pickupPoints/pointJson';
 import type { ShareFields } from '../shares/presenter';
 import { selectUserSummary, type UserSummaryRow } from '../users/summary';
 import { selectResponseDeadline } from './deadlines';
-import { IS_OPEN, type OrderCondition } from './repository';
+import { IS_ACTIVE, IS_OPEN, type OrderCondition } from './repository';
 import type { OrderRow } from './tables';
 
 /** An order with everything that one party's response needs. */
@@ -80,29 +79,21 @@ export function listOrderDetails(
     .execute();
 }
 
-/** Returns up to limit + 1 rows. Active orders sort by startsAt, all others by descending createdAt. */
+/** Active orders sort by startsAt, all others by descending createdAt. */
 export function listOrderDetailsPage(
   database: Database,
   viewerId: string,
-  { role, state, limit }: ListOrdersQuery,
-  cursor: TimeCursor | undefined,
+  { role, state }: ListOrdersQuery,
+  page: PageRequest,
 ): Promise<OrderDetails[]> {
-  const ownOrders = selectOrderDetails(database, viewerId)
-    .where(role === 'chef' ? 'orders.chefId' : 'orders.customerId', '=', viewerId)
-    .limit(limit + 1);
-
+  const ownOrders = selectOrderDetails(database, viewerId).where(
+    role === 'chef' ? 'orders.chefId' : 'orders.customerId',
+    '=',
+    viewerId,
+  );
   if (state === 'active') {
-    return ownOrders
-      .where('orders.status', 'in', ['requested', ...IN_PROGRESS_STATUSES])
-      .where(sql<boolean>`${cursor ? sql`(orders.starts_at, orders.id) > (${sql.join(cursor)})` : true}`)
-      .orderBy('orders.startsAt')
-      .orderBy('orders.id')
-      .execute();
+    return listPageRows(ownOrders.where(IS_ACTIVE), ['orders.startsAt', 'orders.id'], 'asc', page);
   }
-  return ownOrders
-    .$if(state === 'past', query => query.where('orders.status', 'in', CLOSED_ORDER_STATUSES))
-    .where(sql<boolean>`${cursor ? sql`(orders.created_at, orders.id) < (${sql.join(cursor)})` : true}`)
-    .orderBy('orders.createdAt', 'desc')
-    .orderBy('orders.id', 'desc')
-    .execute();
+  const query = state === 'past' ? ownOrders.where('orders.status', 'in', CLOSED_ORDER_STATUSES) : ownOrders;
+  return listPageRows(query, ['orders.createdAt', 'orders.id'], 'desc', page);
 }

@@ -33,7 +33,7 @@ export function matchOrdersWithoutPoint(now: Date): OrderCondition {
   return sql`${IS_OPEN} and ${matchPastResponseDeadline(REVOCATION_TIME, now)}`;
 }
 
-/** A customer whose pin was revoked had nowhere to go, so their order is cancelled instead. */
+/** Excludes orders on a revoked point, which matchOrdersWithoutPoint cancels. */
 export function matchNoShows(now: Date): OrderCondition {
   return sql`${IS_AWAITING_HANDOFF} and checked_in_at is null and ${REVOCATION_TIME} is null
     and ${matchPastWindowEnd(NO_SHOW_TIMEOUT_MINUTES, now)}`;
@@ -53,7 +53,7 @@ export function matchAlmostReadyOrders(now: Date): OrderCondition {
     and ready_at <= ${addMinutes(now, ALMOST_READY_LEAD_MINUTES)}`;
 }
 
-/** A pre-order was placed before the time of its reminder. Once the window has started, a reminder is of no use. */
+/** A pre-order was created before the time of its reminder. No reminder is sent after the window starts. */
 export function matchUpcomingPreOrders(now: Date): OrderCondition {
   return sql`${IS_AWAITING_HANDOFF} and not reminder_notified
     and starts_at > ${now} and starts_at <= ${addMinutes(now, REMINDER_LEAD_MINUTES)}

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../test/client';
 import { createPickupPoint, createPublishedListing } from '../../../test/factories/listings';
-import { createOrderInStatus, getRemainingPortions } from '../../../test/factories/orders';
-import { addOrder, readOrder } from '../../../test/factories/pickupSlots';
+import { createOrderInStatus, getRemainingPortions, readOrder } from '../../../test/factories/orders';
+import { addOrder } from '../../../test/factories/pickupSlots';
 import { context, getTimeAfter, listNotificationKinds } from '../../../test/testServer';
 import { orderTimedRules } from './jobs';
 
@@ -112,6 +112,14 @@ describe('after the window', () => {
     expect(await getLastChange(scenario)).toEqual([expectedStatus, null]);
   });
 
+  it('auto-completion records no confirmation by the customer', async () => {
+    const { customer, order } = await createOrderInStatus('handed_over');
+
+    await applyRulesAfter(120);
+
+    expect(await readOrder(customer, order)).toMatchObject({ status: 'completed', customerConfirmedAt: null });
+  });
+
   it('a no-show keeps its portions', async () => {
     const { pickupWindow } = await createOrderInStatus('accepted');
 
@@ -120,7 +128,7 @@ describe('after the window', () => {
     expect(await getRemainingPortions(pickupWindow.id)).toBe(4);
   });
 
-  it('catching up sends the no-show and no stale call to the pickup', async () => {
+  it('a late run sends no_show and no stale reminder', async () => {
     const { customer } = await createOrderInStatus('accepted', {
       ...buildWindowTimes(300, 360),
       ...READY_AT_WINDOW_START,

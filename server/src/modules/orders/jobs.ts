@@ -75,7 +75,7 @@ function sendAlmostReadyNotifications(context: AppContext): Promise<void> {
   });
 }
 
-/** The closing rules come first, so that after downtime nobody is called to an order that is about to close. */
+/** The closing rules come first, so that after downtime no reminder is sent for an order that is due to close. */
 export const orderTimedRules: TimedRule[] = [
   cancelOrdersWithoutPoint,
   cancelUnansweredRequests,

@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../test/client';
 import { buildWindow, createPickupPoint, createPublishedListing } from '../../../test/factories/listings';
-import { createOrderInStatus, getRemainingPortions, postOrder } from '../../../test/factories/orders';
-import { readOrder } from '../../../test/factories/pickupSlots';
+import { createOrderInStatus, getRemainingPortions, postOrder, readOrder } from '../../../test/factories/orders';
 import { createCustomer } from '../../../test/factories/users';
 import { openSocket } from '../../../test/socket';
 import { getTimeAfter, listNotificationKinds } from '../../../test/testServer';
@@ -12,7 +11,7 @@ function revokePoint({ chef, pickupPoint }) {
 }
 
 describe('revoking a point', () => {
-  it('takes the pin from an accepted order and sets a deadline', async () => {
+  it('removes the pin from an accepted order', async () => {
     const scenario = await createOrderInStatus('accepted');
 
     await revokePoint(scenario);
@@ -21,8 +20,15 @@ describe('revoking a point', () => {
       isPickupPointRevoked: true,
       pickupLocation: null,
       approximateLocation: null,
-      responseDeadline: '2027-03-01T13:00:00.000+00:00',
     });
+  });
+
+  it('sets the response deadline of an accepted order', async () => {
+    const scenario = await createOrderInStatus('accepted');
+
+    await revokePoint(scenario);
+
+    expect((await readOrder(scenario.customer, scenario.order)).responseDeadline).toBe('2027-03-01T13:00:00.000+00:00');
   });
 
   it.each(['accepted', 'handed_over'])('publishes pin.hidden for an order that is %s', async status => {
@@ -44,7 +50,7 @@ describe('revoking a point', () => {
     expect(await listNotificationKinds(scenario.customer.id)).toEqual(['pickup_point_revoked']);
   });
 
-  it('stops the chef from accepting', async () => {
+  it('refuses an acceptance', async () => {
     const scenario = await createOrderInStatus('requested');
     await revokePoint(scenario);
 
@@ -55,22 +61,37 @@ describe('revoking a point', () => {
 });
 
 describe('edits that reach open orders', () => {
-  it('moves an order to its listing’s new point and tells the customer', async () => {
+  it('moves an order to its listing’s new point', async () => {
     const { chef, customer, listing, order } = await createOrderInStatus('accepted');
     const point = await createPickupPoint(chef, { label: 'Stall 12', lat: 51.52 });
 
     await getBody(chef.patch(`/listings/${listing.id}`, { pickupPointId: point.id }));
 
     expect(await readOrder(customer, order)).toMatchObject({ pickupLabel: 'Stall 12', pickupLocation: { lat: 51.52 } });
+  });
+
+  it('notifies the customer of an accepted order’s new point', async () => {
+    const { chef, customer, listing } = await createOrderInStatus('accepted');
+    const point = await createPickupPoint(chef, { label: 'Stall 12', lat: 51.52 });
+
+    await getBody(chef.patch(`/listings/${listing.id}`, { pickupPointId: point.id }));
+
     expect(await listNotificationKinds(customer.id)).toEqual(['order_accepted', 'pickup_point_changed']);
   });
 
-  it('copies a new label without a notification', async () => {
+  it('copies a new label', async () => {
     const { chef, customer, pickupPoint, order } = await createOrderInStatus('requested');
 
     await getBody(chef.patch(`/pickup-points/${pickupPoint.id}`, { label: 'Front door' }));
 
     expect(await readOrder(customer, order)).toMatchObject({ pickupLabel: 'Front door', version: 2 });
+  });
+
+  it('sends no notification for a new label', async () => {
+    const { chef, customer, pickupPoint } = await createOrderInStatus('requested');
+
+    await getBody(chef.patch(`/pickup-points/${pickupPoint.id}`, { label: 'Front door' }));
+
     expect(await listNotificationKinds(customer.id)).toEqual([]);
   });
 
@@ -103,7 +124,7 @@ describe('edits that reach open orders', () => {
   it.each([
     [['milk'], ['peanuts']],
     [null, ['milk', 'peanuts']],
-  ])('alerts an order placed with the allergens %j once to %j', async (allergens, addedAllergens) => {
+  ])('alerts an order created with the allergens %j once to %j', async (allergens, addedAllergens) => {
     const { chef, customer, listing, order } = await createOrderInStatus('requested', { listingFields: { allergens } });
     await getBody(chef.patch(`/listings/${listing.id}`, { allergens: ['milk', 'peanuts'] }));
 

@@ -1,5 +1,4 @@
 import type { Allergen, SystemCancellationReason } from '@porchplate/contract';
-import { sql } from 'kysely';
 import { ApiError } from '../../infrastructure/apiError';
 import type { Database } from '../../infrastructure/database';
 import { publishMessages } from '../../infrastructure/publish';
@@ -11,10 +10,13 @@ import { getPartyIds } from './access';
 import { REMINDER_LEAD_MINUTES } from './deadlines';
 import { buildRescheduledReadyTime } from './readyTime';
 import {
+  buildAddedAllergens,
   findOrder,
+  IS_ACTIVE,
   IS_OPEN,
   lockOrders,
   lockUsers,
+  matchNewAllergens,
   matchParty,
   orderExpression,
   type OrderCondition,
@@ -23,11 +25,11 @@ import { notifyCustomers, reviseOrders } from './revision';
 import { applyStatusChange } from './statusChange';
 import type { OrderRow } from './tables';
 
-// How changes in other modules reach the open orders. The caller first locks or updates the pickup point or listing
+// The effects of other modules' changes on open orders. The caller first locks or updates the pickup point or listing
 // that it changes: a new order waits for those rows, so none can be missed here.
 
 /** An order must match every given field. partyIds must all be parties, in either role. */
-export interface OpenOrderFilter {
+interface OpenOrderFilter {
   chefId?: string;
   partyIds?: string[];
   listingId?: string;
@@ -39,7 +41,7 @@ function matchOpenOrders({ partyIds = [], ...columns }: OpenOrderFilter): OrderC
   return orderExpression.and([IS_OPEN, orderExpression.and(columns), ...partyIds.map(matchParty)]);
 }
 
-async function lockOpenOrders(transaction: Database, filter: OpenOrderFilter): Promise<OrderRow[]> {
+export async function lockOpenOrders(transaction: Database, filter: OpenOrderFilter): Promise<OrderRow[]> {
   await lockUsers(transaction, filter.partyIds ?? []);
   return lockOrders(transaction, matchOpenOrders(filter));
 }
@@ -63,7 +65,7 @@ export async function cancelOpenOrders(
   await applyStatusChange(transaction, orders, { status: 'cancelled', actor: 'system', reason }, now);
 }
 
-/** Points the orders at pickupPoint (another point, or the same one with new coordinates) and tells the customers. */
+/** Points the orders at pickupPoint (another point, or the same one with new coordinates) and notifies the customers. */
 export async function moveOpenOrders(
   transaction: Database,
   filter: OpenOrderFilter,
@@ -73,10 +75,7 @@ export async function moveOpenOrders(
   const orders = await lockOpenOrders(transaction, filter);
   const { id: pickupPointId, label: pickupLabel, timeZone } = pickupPoint;
   await reviseOrders(transaction, orders, { pickupPointId, pickupLabel, timeZone }, now);
-  await clearEtas(
-    transaction,
-    orders.map(order => order.id),
-  );
+  await clearEtas(transaction, orders);
   await notifyCustomers(transaction, orders, 'pickup_point_changed', now);
 }
 
@@ -88,12 +87,8 @@ export async function refreshOpenOrders(transaction: Database, pickupPoint: Pick
 
 /** After a revocation: publishes pin.hidden and notifies the customers. */
 export async function hideOrderPins(transaction: Database, pickupPointId: string, now: Date): Promise<void> {
-  // A handed-over order still shows the pin, but its customer has no need of a notification.
-  const isHandedOver = orderExpression('status', '=', 'handed_over');
-  const orders = await lockOrders(
-    transaction,
-    orderExpression('pickupPointId', '=', pickupPointId).and(orderExpression.or([IS_OPEN, isHandedOver])),
-  );
+  // A handed-over order still shows the pin, so it is included. Its customer needs no notification.
+  const orders = await lockOrders(transaction, orderExpression('pickupPointId', '=', pickupPointId).and(IS_ACTIVE));
   await publishMessages(
     transaction,
     orders.map(order => ({
@@ -102,39 +97,31 @@ export async function hideOrderPins(transaction: Database, pickupPointId: string
     })),
   );
   await reviseOrders(transaction, orders, {}, now);
-  await clearEtas(
-    transaction,
-    orders.map(order => order.id),
-  );
+  await clearEtas(transaction, orders);
   const openOrders = orders.filter(order => order.status !== 'handed_over');
   await notifyCustomers(transaction, openOrders, 'pickup_point_revoked', now);
 }
 
-/** After a window's times changed: copies them to its open orders and tells the customers. */
+/** After a window's times changed: copies them to its open orders and notifies the customers. */
 export async function rescheduleOpenOrders(transaction: Database, window: PickupWindowRow, now: Date): Promise<void> {
   const orders = await lockOpenOrders(transaction, { windowId: window.id });
   const { startsAt, endsAt } = window;
-  // Within the reminder's lead time, the notification of the change stands in for the reminder.
+  // Within the reminder's lead time, the notification of the change replaces the reminder.
   const reminderNotified = startsAt <= addMinutes(now, REMINDER_LEAD_MINUTES);
   const update = { startsAt, endsAt, reminderNotified, ...buildRescheduledReadyTime(startsAt, now) };
   await reviseOrders(transaction, orders, update, now);
   await notifyCustomers(transaction, orders, 'pickup_window_changed', now);
 }
 
-/** allergens is the listing's new declaration. Alerts each open order to those that it does not know of. */
+/** allergens is the listing's new declaration. Notifies the customer of each open order that lacks one of them. */
 export async function alertAddedAllergens(
   transaction: Database,
   listingId: string,
   allergens: Allergen[],
   now: Date,
 ): Promise<void> {
-  const unknownAllergens = sql`array(
-    select unnest(${allergens}::text[]) except select unnest(orders.allergens || orders.added_allergens) order by 1
-  )`;
-  const orders = await lockOrders(
-    transaction,
-    orderExpression.and([matchOpenOrders({ listingId }), sql<boolean>`cardinality(${unknownAllergens}) > 0`]),
-  );
-  await reviseOrders(transaction, orders, { addedAllergens: sql`added_allergens || ${unknownAllergens}` }, now);
+  const condition = orderExpression.and([matchOpenOrders({ listingId }), matchNewAllergens(allergens)]);
+  const orders = await lockOrders(transaction, condition);
+  await reviseOrders(transaction, orders, buildAddedAllergens(allergens), now);
   await notifyCustomers(transaction, orders, 'allergens_added', now);
 }

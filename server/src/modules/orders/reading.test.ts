@@ -1,14 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../test/client';
 import { buildWindow, createPublishedListing, PIN } from '../../../test/factories/listings';
-import { createOrderInStatus, postOrder } from '../../../test/factories/orders';
-import { readOrder } from '../../../test/factories/pickupSlots';
+import { createOrderInStatus, postOrder, readOrder } from '../../../test/factories/orders';
 import { createCustomer, createModerator } from '../../../test/factories/users';
 import { context, getTimeAfter } from '../../../test/testServer';
 
 const EXACT_LOCATION = { ...PIN, instructions: 'Ring the top bell' };
 
-/** One customer's orders, placed a minute apart: "later", "sooner", and then "cancelled". Each note names its order. */
+/** One customer's orders, created a minute apart: "later", "sooner", and then "cancelled". Each note names its order. */
 async function createOrderHistory() {
   const windows = [buildWindow(), buildWindow({ startsAt: getTimeAfter(200), endsAt: getTimeAfter(260) })];
   const { chef, listing } = await createPublishedListing({ listingFields: { windows } });
@@ -76,7 +75,7 @@ describe('GET /orders/:id', () => {
     expect((await moderator.get(`/orders/${order.id}`)).status).toBe(404);
   });
 
-  it('still opens after the listing is deleted', async () => {
+  it('still returns the order after the listing is deleted', async () => {
     const { chef, customer, listing, order } = await createOrderInStatus('completed');
 
     await getBody(chef.delete(`/listings/${listing.id}`));
@@ -84,7 +83,7 @@ describe('GET /orders/:id', () => {
     expect((await readOrder(customer, order)).listingName).toBe('Lasagne');
   });
 
-  it('still opens, without a name or a location, after the chef deletes their account', async () => {
+  it('still returns the order, without a name or a location, after the chef deletes their account', async () => {
     const { chef, customer, order } = await createOrderInStatus('handed_over');
 
     await getBody(chef.delete('/me'));

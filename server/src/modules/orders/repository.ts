@@ -1,4 +1,10 @@
-import { IN_PROGRESS_STATUSES, OPEN_ORDER_STATUSES, type OrderActor, type OrderStatus } from '@porchplate/contract';
+import {
+  IN_PROGRESS_STATUSES,
+  OPEN_ORDER_STATUSES,
+  type Allergen,
+  type OrderActor,
+  type OrderStatus,
+} from '@porchplate/contract';
 import { expressionBuilder, sql, type Expression, type RawBuilder, type SqlBool, type UpdateObject } from 'kysely';
 import type { Database } from '../../infrastructure/database';
 import type { Tables } from '../../infrastructure/tables';
@@ -15,6 +21,8 @@ export const orderExpression = expressionBuilder<Tables, 'orders'>();
 export const IS_OPEN: OrderCondition = orderExpression('orders.status', 'in', OPEN_ORDER_STATUSES);
 
 export const IS_IN_PROGRESS: OrderCondition = orderExpression('orders.status', 'in', IN_PROGRESS_STATUSES);
+
+export const IS_ACTIVE: OrderCondition = orderExpression('orders.status', 'in', ['requested', ...IN_PROGRESS_STATUSES]);
 
 export function matchOrderIds(orderIds: string[]): OrderCondition {
   return sql`orders.id = any(${orderIds}::uuid[])`;
@@ -92,11 +100,17 @@ export async function releasePortions(transaction: Database, orders: OrderRow[])
   `.execute(transaction);
 }
 
-export async function isPickupPointRevoked(database: Database, pickupPointId: string): Promise<boolean> {
-  const point = await database
-    .selectFrom('pickupPoints')
-    .select('revokedAt')
-    .where('id', '=', pickupPointId)
-    .executeTakeFirst();
-  return point?.revokedAt !== null;
+/** Those of allergens that the order holds neither from its creation nor from an earlier alert. */
+function selectNewAllergens(allergens: Allergen[]): RawBuilder<Allergen[]> {
+  return sql`array(
+    select unnest(${allergens}::text[]) except select unnest(orders.allergens || orders.added_allergens) order by 1
+  )`;
+}
+
+export function matchNewAllergens(allergens: Allergen[]): OrderCondition {
+  return sql`cardinality(${selectNewAllergens(allergens)}) > 0`;
+}
+
+export function buildAddedAllergens(allergens: Allergen[]): OrderUpdate {
+  return { addedAllergens: sql`added_allergens || ${selectNewAllergens(allergens)}` };
 }

@@ -4,13 +4,12 @@ import {
   createPageSchema,
   idempotencyHeadersSchema,
   idParamsSchema,
-  idSchema,
   listOrdersQuerySchema,
   orderSchema,
+  photoReferenceSchema,
   setReadyTimeRequestSchema,
 } from '@porchplate/contract';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 import { createOrder } from './creation';
 import {
   acceptOrder,
@@ -68,10 +67,8 @@ export const orderRoutes: FastifyPluginAsyncZod = async app => {
 
   app.post('/orders/:id/check-in', { schema }, ({ context, params }) => checkInOrder(context, params.id));
 
-  app.post(
-    '/orders/:id/handoff',
-    { schema: { ...schema, body: z.object({ photoId: idSchema }) } },
-    ({ context, params, body }) => handOverOrder(context, params.id, body.photoId),
+  app.post('/orders/:id/handoff', { schema: { ...schema, body: photoReferenceSchema } }, ({ context, params, body }) =>
+    handOverOrder(context, params.id, body.photoId),
   );
 
   app.post('/orders/:id/confirm', { schema }, ({ context, params }) =>

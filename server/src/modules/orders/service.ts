@@ -11,15 +11,15 @@ import {
 import type { RequestContext } from '../../context';
 import { ApiError, createNotFoundError, createValidationError } from '../../infrastructure/apiError';
 import type { Database } from '../../infrastructure/database';
-import { createPage, decodeCursor, timeCursorSchema } from '../../infrastructure/pagination';
+import { createPage, parsePageQuery, timeCursorSchema } from '../../infrastructure/pagination';
 import { addMinutes } from '../../infrastructure/time';
 import { enqueueNotifications } from '../notifications/enqueue';
 import { assertOwnPhoto } from '../photos/service';
+import { isPickupPointRevoked } from '../pickupPoints/repository';
 import { assertPartyRole, getPartyRole, lockOwnOrder, matchOwnOrder } from './access';
 import { listOrderDetails, listOrderDetailsPage } from './detailsRepository';
 import { toOrder } from './presenter';
 import { getLatestReadyTime } from './readyTime';
-import { isPickupPointRevoked } from './repository';
 import { notifyCustomers, reviseOrders } from './revision';
 import { applyStatusChange, assertTransitionAllowed, type StatusChange } from './statusChange';
 import type { OrderRow } from './tables';
@@ -35,8 +35,8 @@ export async function getOrder(context: RequestContext, orderId: string): Promis
 }
 
 export async function listOrders(context: RequestContext, query: ListOrdersQuery): Promise<Page<Order>> {
-  const cursor = decodeCursor(query.cursor, timeCursorSchema);
-  const rows = await listOrderDetailsPage(context.database, context.userId, query, cursor);
+  const page = parsePageQuery(query, timeCursorSchema);
+  const rows = await listOrderDetailsPage(context.database, context.userId, query, page);
   return createPage(
     rows,
     query.limit,

@@ -57,7 +57,7 @@ describe('status changes', () => {
     expect(response.data.error.code).toBe(code);
   });
 
-  it('hides the order from a stranger’s action', async () => {
+  it('answers 404 to a stranger’s action', async () => {
     const { order } = await createOrderInStatus('requested');
     const stranger = await createCustomer();
 
@@ -75,7 +75,7 @@ describe('status changes', () => {
     expect(await getRemainingPortions(scenario.pickupWindow.id)).toBe(5);
   });
 
-  it('tells the chef of the customer’s cancellation', async () => {
+  it('notifies the chef of the customer’s cancellation', async () => {
     const { chef, customer, order } = await createOrderInStatus('preparing');
 
     await customer.post(`/orders/${order.id}/cancel`, { reason: 'Stuck at work' });
@@ -147,14 +147,23 @@ describe('ready time', () => {
 });
 
 describe('check-in', () => {
-  it('keeps the first time and notifies the chef once', async () => {
-    const { chef, customer, order } = await createOrderInStatus('accepted');
+  it('keeps the first time when it is repeated', async () => {
+    const { customer, order } = await createOrderInStatus('accepted');
     await getBody(customer.post(`/orders/${order.id}/check-in`));
     context.clock.advance(60);
 
     const response = await customer.post(`/orders/${order.id}/check-in`);
 
     expect(response.data.checkedInAt).toBe('2027-03-01T12:00:00.000+00:00');
+  });
+
+  it('notifies the chef once when it is repeated', async () => {
+    const { chef, customer, order } = await createOrderInStatus('accepted');
+    await getBody(customer.post(`/orders/${order.id}/check-in`));
+    context.clock.advance(60);
+
+    await customer.post(`/orders/${order.id}/check-in`);
+
     expect(await listNotificationKinds(chef.id)).toEqual(['order_requested', 'checked_in']);
   });
 });

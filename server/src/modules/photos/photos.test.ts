@@ -1,9 +1,11 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { anonymous, getBody } from '../../../test/client';
+import { anonymous, getBody, repeatRequest } from '../../../test/client';
 import { createOrderInStatus } from '../../../test/factories/orders';
 import { createImage, createPhoto, uploadFile } from '../../../test/factories/photos';
 import { createChef, createCustomer, createModerator } from '../../../test/factories/users';
+import { context } from '../../../test/testServer';
+import { consumeRateLimit } from '../../infrastructure/rateLimit';
 
 const GPS_TAGS = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 4/1' } };
 
@@ -76,6 +78,15 @@ describe('refused uploads', () => {
     const response = await uploadFile(await createChef(), 'listing', bytes);
 
     expect(response).toMatchObject({ status: 413, data: { error: { message: expect.stringContaining('pixels') } } });
+  });
+
+  it('refuses the 301st upload of an hour', async () => {
+    const chef = await createChef();
+    await repeatRequest(300, () => consumeRateLimit(context.database, 'uploads', chef.id, context.clock.now()));
+
+    const response = await uploadFile(chef, 'listing', await createImage().jpeg().toBuffer());
+
+    expect(response.status).toBe(429);
   });
 
   it('names the file field when the body is not multipart', async () => {

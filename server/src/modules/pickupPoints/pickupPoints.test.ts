@@ -2,21 +2,11 @@ import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../test/client';
 import { createPickupPoint, createPublishedListing, PIN } from '../../../test/factories/listings';
 import { createOrderInStatus } from '../../../test/factories/orders';
-import { createPhoto } from '../../../test/factories/photos';
-import { createChef, createCustomer, createModerator } from '../../../test/factories/users';
+import { createChef, createCustomer } from '../../../test/factories/users';
 import { context, listNotificationKinds } from '../../../test/testServer';
 
 const POINT_FIELDS = { label: 'Stall 12', instructions: '', precisionMode: 'always', ...PIN };
 const OTHER_PIN = { lat: 51.51, lng: -0.13 };
-
-async function createVerifiedListing() {
-  const published = await createPublishedListing();
-  const { chef, pickupPoint } = published;
-  const photo = await createPhoto(chef, 'verification');
-  await getBody(chef.post(`/pickup-points/${pickupPoint.id}/verification`, { photoId: photo.id }));
-  await getBody((await createModerator()).post(`/moderation/verifications/${pickupPoint.id}/approve`, PIN));
-  return published;
-}
 
 describe('creating a pickup point', () => {
   it('returns the exact pin and the time zone', async () => {
@@ -98,7 +88,7 @@ describe('reading pickup points', () => {
 });
 
 describe('editing a pickup point', () => {
-  it('tells the customers of open orders about new coordinates', async () => {
+  it('notifies the customers of open orders of new coordinates', async () => {
     const { chef, customer, pickupPoint } = await createOrderInStatus('accepted');
 
     await chef.patch(`/pickup-points/${pickupPoint.id}`, OTHER_PIN);
@@ -154,6 +144,18 @@ describe('moving listings to another point', () => {
     expect((await customer.get(`/orders/${order.id}`)).data.pickupLocation).toMatchObject(OTHER_PIN);
   });
 
+  it('refuses a revoked destination', async () => {
+    const { chef, pickupPoint } = await createPublishedListing();
+    const destination = await createPickupPoint(chef);
+    await getBody(chef.post(`/pickup-points/${destination.id}/revoke`));
+
+    const response = await chef.post(`/pickup-points/${pickupPoint.id}/move-listings`, {
+      pickupPointId: destination.id,
+    });
+
+    expect(response.data.error.code).toBe('pickup_point_revoked');
+  });
+
   it("refuses another chef's point", async () => {
     const { chef, pickupPoint } = await createPublishedListing();
     const otherPoint = await createPickupPoint(await createChef());
@@ -163,50 +165,5 @@ describe('moving listings to another point', () => {
     });
 
     expect(response.status).toBe(404);
-  });
-});
-
-describe('verification', () => {
-  it('is pending after a request with a photo', async () => {
-    const { chef, pickupPoint } = await createPublishedListing();
-    const photo = await createPhoto(chef, 'verification');
-
-    const response = await chef.post(`/pickup-points/${pickupPoint.id}/verification`, { photoId: photo.id });
-
-    expect(response.data).toMatchObject({ verification: 'pending', verificationPhotoUrl: photo.url });
-  });
-
-  it('refuses a photo with another purpose', async () => {
-    const { chef, pickupPoint } = await createPublishedListing();
-    const photo = await createPhoto(chef, 'listing');
-
-    const response = await chef.post(`/pickup-points/${pickupPoint.id}/verification`, { photoId: photo.id });
-
-    expect(response.data.error.field).toBe('photoId');
-  });
-
-  it('resets when the coordinates change', async () => {
-    const { chef, pickupPoint } = await createVerifiedListing();
-
-    const response = await chef.patch(`/pickup-points/${pickupPoint.id}`, { lat: PIN.lat + 0.00001 });
-
-    expect(response.data).toMatchObject({ verification: 'none', verificationPhotoUrl: null });
-  });
-
-  it('keeps the badge after an edit that resends the same coordinates', async () => {
-    const { chef, pickupPoint, listing } = await createVerifiedListing();
-
-    await chef.patch(`/pickup-points/${pickupPoint.id}`, { ...PIN, label: 'Blue door' });
-
-    expect((await chef.get(`/listings/${listing.id}`)).data.chef.badges).toEqual(['verified_location']);
-  });
-
-  it("shows no badge on a listing at the same chef's unverified point", async () => {
-    const { chef, listing } = await createVerifiedListing();
-    const unverifiedPoint = await createPickupPoint(chef, OTHER_PIN);
-
-    const response = await chef.patch(`/listings/${listing.id}`, { pickupPointId: unverifiedPoint.id });
-
-    expect(response.data.chef.badges).toEqual([]);
   });
 });

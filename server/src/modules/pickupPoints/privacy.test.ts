@@ -82,6 +82,15 @@ describe('a hidden pin', () => {
     await fc.assert(property, { seed: SEED, numRuns: 25 });
   });
 
+  it.each([-7.0316, -7.031])(
+    'has the time zone of its cell centre at longitude %d, next to a zone border',
+    async lng => {
+      const { listing } = await createPublishedListing({ pointFields: { lat: 38.88, lng } });
+
+      expect(listing.timeZone).toBe('Europe/Lisbon');
+    },
+  );
+
   it('no longer decides the Discover distance after a change from "always"', async () => {
     const { chef, pickupPoint } = await createPublishedListing({ pointFields: { precisionMode: 'always' } });
 

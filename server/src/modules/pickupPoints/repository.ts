@@ -1,6 +1,6 @@
 import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import type { Database } from '../../infrastructure/database';
-import type { TimeCursor } from '../../infrastructure/pagination';
+import { listPageRows, type PageRequest } from '../../infrastructure/pagination';
 import type { Tables } from '../../infrastructure/tables';
 import { IS_OPEN } from '../orders/repository';
 import type { PickupPointRow } from './tables';
@@ -29,16 +29,12 @@ export function findPickupPoint(database: Database, id: string): Promise<PickupP
 export function listChefPickupPoints(
   database: Database,
   chefId: string,
-  cursor: TimeCursor | undefined,
-  rowCount: number,
+  page: PageRequest,
 ): Promise<PickupPointUsageRow[]> {
   const query = selectPickupPoints(database)
     .where('chefId', '=', chefId)
-    .where(eb => eb.or([eb('revokedAt', 'is', null), eb(listingCount, '>', 0)]))
-    .orderBy('createdAt')
-    .orderBy('id')
-    .limit(rowCount);
-  return (cursor ? query.where(eb => eb(eb.refTuple('createdAt', 'id'), '>', eb.tuple(...cursor))) : query).execute();
+    .where(eb => eb.or([eb('revokedAt', 'is', null), eb(listingCount, '>', 0)]));
+  return listPageRows(query, ['createdAt', 'id'], 'asc', page);
 }
 
 /** Locks those of the ids that belong to the chef, in id order. */
@@ -85,4 +81,24 @@ export async function reassignListings(transaction: Database, sourceId: string, 
     .set({ pickupPointId: destinationId })
     .where('id', 'in', lockedListingIds)
     .execute();
+}
+
+/** True also for a deleted point. */
+export async function isPickupPointRevoked(database: Database, pickupPointId: string): Promise<boolean> {
+  const point = await database
+    .selectFrom('pickupPoints')
+    .select('revokedAt')
+    .where('id', '=', pickupPointId)
+    .executeTakeFirst();
+  return point?.revokedAt !== null;
+}
+
+export async function isOwnPickupPoint(database: Database, pickupPointId: string, chefId: string): Promise<boolean> {
+  const point = await database
+    .selectFrom('pickupPoints')
+    .select('id')
+    .where('id', '=', pickupPointId)
+    .where('chefId', '=', chefId)
+    .executeTakeFirst();
+  return point !== undefined;
 }

@@ -9,12 +9,12 @@ import type {
 import type { RequestContext } from '../../context';
 import { ApiError, createNotFoundError, createValidationError } from '../../infrastructure/apiError';
 import type { Database } from '../../infrastructure/database';
-import { createPage, decodeCursor, timeCursorSchema } from '../../infrastructure/pagination';
+import { createPage, parsePageQuery, timeCursorSchema } from '../../infrastructure/pagination';
 import { hideOrderPins, moveOpenOrders, refreshOpenOrders } from '../orders/openOrders';
 import { assertOwnPhoto } from '../photos/service';
-import { getPhotoUrl } from '../photos/url';
 import { assertChef } from '../users/service';
 import { getCellCentre } from './grid';
+import { toPickupPoint } from './presenter';
 import {
   findPickupPoint,
   insertPickupPoint,
@@ -22,7 +22,6 @@ import {
   lockChefPickupPoints,
   reassignListings,
   updatePickupPointRow,
-  type PickupPointUsageRow,
 } from './repository';
 import type { PickupPointRow } from './tables';
 import { getPublicLocation } from './visibility';
@@ -33,26 +32,6 @@ const NO_VERIFICATION = {
   verificationRequestedAt: null,
   rejectionReason: null,
 } as const;
-
-function toPickupPoint(row: PickupPointUsageRow): PickupPoint {
-  return {
-    id: row.id,
-    label: row.label,
-    instructions: row.instructions,
-    lat: row.lat,
-    lng: row.lng,
-    precisionMode: row.precisionMode,
-    timeZone: row.timeZone,
-    verification: row.verification,
-    verificationPhotoUrl: getPhotoUrl(row.verificationPhotoId),
-    rejectionReason: row.rejectionReason,
-    published: row.revokedAt === null,
-    revokedAt: row.revokedAt?.toISOString() ?? null,
-    listingCount: row.listingCount,
-    openOrderCount: row.openOrderCount,
-    createdAt: row.createdAt.toISOString(),
-  };
-}
 
 function derivePublicColumns(
   point: CreatePickupPointRequest,
@@ -99,8 +78,7 @@ export async function getOwnPickupPoint(context: RequestContext, id: string): Pr
 }
 
 export async function listOwnPickupPoints(context: RequestContext, query: PageQuery): Promise<Page<PickupPoint>> {
-  const cursor = decodeCursor(query.cursor, timeCursorSchema);
-  const rows = await listChefPickupPoints(context.database, context.userId, cursor, query.limit + 1);
+  const rows = await listChefPickupPoints(context.database, context.userId, parsePageQuery(query, timeCursorSchema));
   return createPage(rows, query.limit, row => [row.createdAt, row.id], toPickupPoint);
 }
 

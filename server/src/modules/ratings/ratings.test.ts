@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../test/client';
-import { createOrderInStatus } from '../../../test/factories/orders';
-import { readOrder } from '../../../test/factories/pickupSlots';
+import { createOrderInStatus, readOrder } from '../../../test/factories/orders';
 import { createRatedChef, createRatedOrder, postRating } from '../../../test/factories/trust';
 
 describe('POST /orders/:id/rating', () => {

@@ -4,7 +4,7 @@ import { getPartyIds } from '../orders/access';
 import type { OrderRow } from '../orders/tables';
 import { markSharesEnded, type ShareFilter } from './repository';
 
-/** Ends the matching shares of the locked orders and tells both parties. Returns the orders that had one. */
+/** Ends the matching shares of the locked orders and publishes share.ended. Returns the orders that had one. */
 export async function endShares(
   transaction: Database,
   orders: OrderRow[],

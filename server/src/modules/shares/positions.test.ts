@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../test/client';
 import { PIN } from '../../../test/factories/listings';
-import { createOrderInStatus } from '../../../test/factories/orders';
-import { readOrder } from '../../../test/factories/pickupSlots';
+import { createOrderInStatus, readOrder } from '../../../test/factories/orders';
 import {
   buildPosition,
   createSharedOrder,
@@ -69,7 +68,7 @@ describe('nearby', () => {
     expect(await countNearbyNotifications(chef)).toBe(0);
   });
 
-  it('does not give away a revoked pin', async () => {
+  it('is not sent for a revoked pin', async () => {
     const { chef, customer, pickupPoint, share } = await createSharedOrder();
     await getBody(chef.post(`/pickup-points/${pickupPoint.id}/revoke`));
 
@@ -97,14 +96,22 @@ describe('the ETA of a share', () => {
     expect(calculateRoute).not.toHaveBeenCalled();
   });
 
-  it('is the route from the position to the pin in the share’s travel mode', async () => {
+  it('is routed from the position to the pin in the share’s travel mode', async () => {
     const calculateRoute = stubRouteDuration(600.4);
-    const { chef, order } = await createSharedOrder();
+    await createSharedOrder();
 
     await advanceMinutes(0);
 
     const from = { lat: buildPosition(2000).lat, lng: PIN.lng };
     expect(calculateRoute.mock.calls).toMatchObject([[{ from, to: PIN, mode: 'walk' }]]);
+  });
+
+  it('is the route’s duration in whole seconds', async () => {
+    stubRouteDuration(600.4);
+    const { chef, order } = await createSharedOrder();
+
+    await advanceMinutes(0);
+
     expect((await readOrder(chef, order)).customerEtaSec).toBe(600);
   });
 

@@ -1,7 +1,9 @@
 import type { OrderStatus, Position } from '@porchplate/contract';
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../infrastructure/database';
+import { listPageRows, type PageRequest } from '../../infrastructure/pagination';
 import { IS_IN_PROGRESS, type OrderCondition } from '../orders/repository';
+import type { OrderRow } from '../orders/tables';
 import { selectPickupPointJson, type PickupPointJson } from '../pickupPoints/pointJson';
 import type { LocationShareRow, ShareTables } from './tables';
 
@@ -75,11 +77,11 @@ export function findShareByToken(database: Database, token: string): Promise<Sha
     .executeTakeFirst();
 }
 
-/** Returns up to limit + 1 rows, newest first. */
+/** Newest first. */
 export function listActiveShares(
   database: Database,
   sharerId: string,
-  { beforeSequenceNumber, limit }: { beforeSequenceNumber: string | undefined; limit: number },
+  page: PageRequest,
   now: Date,
 ): Promise<ShareWithRecipient[]> {
   const query = database
@@ -94,10 +96,8 @@ export function listActiveShares(
     ])
     .where('sharerId', '=', sharerId)
     .where('endedAt', 'is', null)
-    .where('expiresAt', '>', now)
-    .orderBy('sequenceNumber', 'desc')
-    .limit(limit + 1);
-  return (beforeSequenceNumber ? query.where('sequenceNumber', '<', beforeSequenceNumber) : query).execute();
+    .where('expiresAt', '>', now);
+  return listPageRows(query, ['sequenceNumber'], 'desc', page);
 }
 
 export function matchOrdersWithExpiredShare(now: Date): OrderCondition {
@@ -145,7 +145,8 @@ export async function markEtaRequested(transaction: Database, shareId: string, n
 }
 
 /** For orders whose pin moved or was revoked. The next position requests a new ETA. */
-export async function clearEtas(transaction: Database, orderIds: string[]): Promise<void> {
+export async function clearEtas(transaction: Database, orders: OrderRow[]): Promise<void> {
+  const orderIds = orders.map(order => order.id);
   await transaction
     .updateTable('locationShares')
     .set({ etaSec: null, etaRequestedAt: null })
@@ -166,7 +167,7 @@ export function markSharesEnded(
     .set({ endedAt: now, lastLat: null, lastLng: null, lastAccuracyMeters: null, lastAt: null, etaSec: null })
     .where(sql<boolean>`order_id = any(${orderIds}::uuid[])`)
     .where('endedAt', 'is', null)
-    .where(expression => expression.and(columns))
+    .where(eb => eb.and(columns))
     .returningAll();
   return (expiredAt ? query.where('expiresAt', '<=', expiredAt) : query).execute();
 }

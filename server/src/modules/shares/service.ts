@@ -9,7 +9,7 @@ import {
 } from '@porchplate/contract';
 import type { RequestContext } from '../../context';
 import { ApiError, createNotFoundError } from '../../infrastructure/apiError';
-import { createPage, decodeCursor, sequenceCursorSchema } from '../../infrastructure/pagination';
+import { createPage, parsePageQuery, sequenceCursorSchema } from '../../infrastructure/pagination';
 import { addMinutes } from '../../infrastructure/time';
 import { lockOwnOrder } from '../orders/access';
 import { reviseOrders } from '../orders/revision';
@@ -54,17 +54,12 @@ export function createShare(
   });
 }
 
-export async function listOwnShares(context: RequestContext, { cursor, limit }: PageQuery): Promise<Page<ActiveShare>> {
-  const beforeSequenceNumber = decodeCursor(cursor, sequenceCursorSchema)?.[0];
-  const rows = await listActiveShares(
-    context.database,
-    context.userId,
-    { beforeSequenceNumber, limit },
-    context.clock.now(),
-  );
+export async function listOwnShares(context: RequestContext, query: PageQuery): Promise<Page<ActiveShare>> {
+  const page = parsePageQuery(query, sequenceCursorSchema);
+  const rows = await listActiveShares(context.database, context.userId, page, context.clock.now());
   return createPage(
     rows,
-    limit,
+    query.limit,
     row => [row.sequenceNumber],
     row => ({ ...toLocationShare(context, row), listingName: row.listingName, recipientName: row.recipientName }),
   );

@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../test/client';
-import { advanceOrder, createOrderInStatus } from '../../../test/factories/orders';
-import { readOrder } from '../../../test/factories/pickupSlots';
+import { advanceOrder, createOrderInStatus, readOrder } from '../../../test/factories/orders';
 import { buildPosition, createSharedOrder, postShare, putPosition } from '../../../test/factories/shares';
 import { openSocket } from '../../../test/socket';
 import { context, logLines, pool } from '../../../test/testServer';
@@ -11,6 +10,10 @@ import { shareTimedRules } from './jobs';
 async function expireShares() {
   context.clock.advance(15 * 60);
   await Promise.all([...shareTimedRules, ...shareTimedRules].map(rule => rule(context)));
+}
+
+function revokeShare({ customer, share }) {
+  return getBody(customer.delete(`/shares/${share.id}`));
 }
 
 /** The tables, the job queue's included, that have the text in any row. */
@@ -59,7 +62,7 @@ describe('starting a share', () => {
     ]);
   });
 
-  it('takes the place of the sharer’s previous share and leaves the other party’s', async () => {
+  it('replaces only the sharer’s previous share', async () => {
     const { chef, customer, order } = await createSharedOrder();
     const chefShare = await getBody(postShare(chef, order));
 
@@ -80,6 +83,12 @@ describe('starting a share', () => {
 });
 
 describe('GET /shares', () => {
+  it('omits the shares of other users', async () => {
+    const { chef } = await createSharedOrder();
+
+    expect((await getBody(chef.get('/shares'))).items).toEqual([]);
+  });
+
   it('lists the caller’s active shares with their recipient', async () => {
     const { customer, share } = await createSharedOrder();
 
@@ -98,7 +107,7 @@ describe('expiry before the timed rule has run', () => {
     expect((await readOrder(chef, order)).shares).toMatchObject([{ isEnded: true, position: null, etaSec: null }]);
   });
 
-  it('takes the share off the list', async () => {
+  it('omits the share from GET /shares', async () => {
     const { customer } = await createSharedOrder();
 
     context.clock.advance(15 * 60);
@@ -117,7 +126,7 @@ describe('expiry before the timed rule has run', () => {
 
 describe.each([
   ['expiry', expireShares],
-  ['revocation', ({ customer, share }) => getBody(customer.delete(`/shares/${share.id}`))],
+  ['revocation', revokeShare],
   ['replacement', ({ customer, order }) => getBody(postShare(customer, order))],
   ['handoff', scenario => advanceOrder(scenario, 'handed_over')],
   ['cancellation', ({ chef, order }) => getBody(chef.post(`/orders/${order.id}/cancel`, { reason: 'Sold out' }))],
@@ -132,7 +141,7 @@ describe.each([
     expect(logLines.join()).not.toContain(latitude);
   });
 
-  it('tells the other party once', async () => {
+  it('publishes share.ended to the other party once', async () => {
     const scenario = await createSharedOrder();
     const socket = await openSocket(scenario.chef);
 
@@ -150,6 +159,18 @@ describe.each([
 
     expect((await putPosition(scenario.customer, scenario.share)).data.error.code).toBe('share_ended');
   });
+});
+
+it.each([
+  ['expiry', expireShares],
+  ['revocation', revokeShare],
+])('keeps the other party’s share active after the %s of one', async (_cause, endShare) => {
+  const scenario = await createSharedOrder();
+  const chefShare = await getBody(postShare(scenario.chef, scenario.order, { durationMinutes: 30 }));
+
+  await endShare(scenario);
+
+  expect((await putPosition(scenario.chef, chefShare)).status).toBe(204);
 });
 
 describe('DELETE /shares/:id', () => {

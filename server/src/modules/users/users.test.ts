@@ -70,7 +70,7 @@ describe('PUT /me', () => {
     expect(response.status).toBe(400);
   });
 
-  it('unpublishes the listings of a chef who stops cooking', async () => {
+  it('unpublishes the listings of a user who turns isChef off', async () => {
     const { chef, listing } = await createPublishedListing();
     const customer = await createCustomer();
 
@@ -79,7 +79,7 @@ describe('PUT /me', () => {
     expect((await customer.get(`/listings/${listing.id}`)).status).toBe(404);
   });
 
-  it('does not let a chef with an open order stop cooking', async () => {
+  it('refuses isChef false while the chef has an open order', async () => {
     const { chef } = await createOrderInStatus('requested');
 
     const response = await chef.put('/me', PROFILE);

@@ -1,11 +1,10 @@
 import { LANGUAGES, NOTIFICATION_KINDS } from '@porchplate/contract';
 import { describe, expect, it } from 'vitest';
 import { getBody } from '../../../test/client';
+import { TOKYO } from '../../../test/factories/listings';
 import { createOrderInStatus } from '../../../test/factories/orders';
 import { advanceMinutes, context } from '../../../test/testServer';
 import { enqueueNotifications } from './enqueue';
-
-const TOKYO = { lat: 35.6812, lng: 139.7671 };
 
 async function getLatestNotification(user) {
   return (await getBody(user.get('/notifications'))).items[0];

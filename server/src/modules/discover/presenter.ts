@@ -1,6 +1,6 @@
 import type { ListingCard, Page } from '@porchplate/contract';
 import { createPage } from '../../infrastructure/pagination';
-import { toListingSummary, toPickupWindow } from '../listings/mapping';
+import { toListingSummary, toPickupWindow } from '../listings/presenter';
 import { getPublicLocation } from '../pickupPoints/visibility';
 import type { ListingCardRow } from './repository';
 

@@ -23,7 +23,7 @@ describe('a listing leaves Discover', () => {
       'its point moves out of the radius',
       ({ chef, pickupPoint }) => chef.patch(`/pickup-points/${pickupPoint.id}`, getPositionNorthOfPin(9000)),
     ],
-    ['its chef stops cooking', ({ chef }) => chef.put('/me', { displayName: 'Priya', isChef: false })],
+    ['its chef turns isChef off', ({ chef }) => chef.put('/me', { displayName: 'Priya', isChef: false })],
   ])('when %s', async (_description, sendChange) => {
     const published = await createPublishedListing();
 

@@ -30,7 +30,7 @@ function listKeySuffixes(row: NotificationRow): string[] {
   return [roleSuffix, ''];
 }
 
-function getValues(row: NotificationRow, language: Language): Record<string, string | number | null> {
+function getInterpolationValues(row: NotificationRow, language: Language): Record<string, string | number | null> {
   const translate = getTranslator(language);
   const { startsAt, endsAt, readyAt, timeZone, addedAllergens } = row;
   const values = {
@@ -54,7 +54,7 @@ function getValues(row: NotificationRow, language: Language): Record<string, str
 }
 
 export function toNotification(row: NotificationRow, language: Language): Notification {
-  const replace = getValues(row, language);
+  const replace = getInterpolationValues(row, language);
   const suffixes = listKeySuffixes(row);
   const renderPart = (part: 'title' | 'body'): string =>
     getTranslator(language)(
