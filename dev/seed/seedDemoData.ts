@@ -5,7 +5,7 @@ import { getDemoEmail } from './demoAccounts';
 import { createDemoOrder, CURRENT_ORDERS, PAST_ORDERS } from './demoOrders';
 import { DEMO_CUSTOMER_NAMES, signInDemoWorld, type DemoWorld } from './demoWorld';
 import { addCurrentWindows } from './pickupWindows';
-import { seedChefs } from './seedChefs';
+import { moveChefsIntoRegion, seedChefs } from './seedChefs';
 import { seedTrust } from './seedTrust';
 
 const HISTORY_AGE_SEC = 6 * 24 * 3600;
@@ -43,6 +43,8 @@ export async function seedDemoData(server: DevServer, photoDirectory: string | u
   const demoUsers = await database.selectFrom('users').select('id').where('id', 'in', world.userIds).execute();
   if (demoUsers.length === 0) {
     await seedHistory(server, world, photoDirectory);
+  } else {
+    await moveChefsIntoRegion(database, world);
   }
   await runDueJobs(server.context);
   await addCurrentWindows(server.context);

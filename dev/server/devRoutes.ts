@@ -17,7 +17,8 @@ export const devRoutes: FastifyPluginAsyncZod<{ context: DevContext; pbfPath: st
 ) => {
   const { clock, database, mailer, pushSender } = context;
   const regionCentre = await findRegionCentre(database);
-  let basemapJson: Promise<string> | undefined;
+  // Not awaited: a real city takes seconds, and only the preview's map needs it.
+  const basemapJson = buildBasemap(pbfPath).then(basemap => JSON.stringify(basemap));
 
   app.get('/dev/mail', { config, schema: { querystring: z.object({ to: emailSchema.optional() }) } }, ({ query }) => ({
     items: query.to ? mailer.listMails(query.to) : mailer.mails,
@@ -56,8 +57,7 @@ export const devRoutes: FastifyPluginAsyncZod<{ context: DevContext; pbfPath: st
 
   app.get('/dev/region', { config }, () => ({ centre: regionCentre }));
 
-  app.get('/dev/basemap', { config }, async (_request, reply) => {
-    basemapJson ??= buildBasemap(pbfPath).then(basemap => JSON.stringify(basemap));
-    return reply.type('application/json').send(await basemapJson);
-  });
+  app.get('/dev/basemap', { config }, async (_request, reply) =>
+    reply.type('application/json').send(await basemapJson),
+  );
 };
