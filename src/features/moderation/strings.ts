@@ -33,7 +33,10 @@ export const en = {
       dismiss: { name: 'Dismiss the report', effect: 'Nothing else changes.' },
       remove_listing: { name: 'Remove the dish', effect: "Cancels its open orders. It can't be published again." },
       remove_rating: { name: 'Remove the rating', effect: "Hides the comment and takes it out of the chef's average." },
-      suspend_user: { name: 'Suspend {{name}}', effect: 'Signs them out, hides their dishes and cancels open orders.' },
+      suspend_user: {
+        name: 'Suspend {{name}}',
+        effect: "Signs them out, hides their dishes and cancels open orders. You can't undo it.",
+      },
     },
     decided: { title: 'Already decided', message: 'This report is closed, so its evidence is private again.' },
     backToQueue: 'Back to the queue',
@@ -134,7 +137,7 @@ export const es: typeof en = {
       remove_rating: { name: 'Retirar la valoración', effect: 'Oculta el comentario y la quita de la media.' },
       suspend_user: {
         name: 'Suspender a {{name}}',
-        effect: 'Cierra su sesión, oculta sus platos y cancela los pedidos abiertos.',
+        effect: 'Cierra su sesión, oculta sus platos y cancela los pedidos abiertos. No podrás deshacerlo.',
       },
     },
     decided: { title: 'Ya está decidida', message: 'Esta denuncia está cerrada y sus pruebas vuelven a ser privadas.' },

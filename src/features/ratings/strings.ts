@@ -2,7 +2,6 @@ export const en = {
   title: 'Rate your order',
   source: 'From {{name}} · {{day}}',
   question: 'How was it?',
-  prompt: 'Tap a star',
   starsRequired: 'Choose 1 to 5 stars.',
   stars_one: '{{count}} star',
   stars_other: '{{count}} stars',
@@ -23,14 +22,13 @@ export const en = {
     action: 'Report a problem',
   },
   submit: 'Send rating',
-  thanks: { title: 'Thanks for rating', message: 'It helps your neighbours decide what to eat.' },
+  thanks: { title: 'Thanks for rating', message: 'It helps your neighbours choose.' },
 };
 
 export const es: typeof en = {
   title: 'Valora tu pedido',
   source: 'De {{name}} · {{day}}',
   question: '¿Qué tal estaba?',
-  prompt: 'Toca una estrella',
   starsRequired: 'Elige de 1 a 5 estrellas.',
   stars_one: '{{count}} estrella',
   stars_other: '{{count}} estrellas',
@@ -45,5 +43,5 @@ export const es: typeof en = {
     action: 'Denunciar un problema',
   },
   submit: 'Enviar valoración',
-  thanks: { title: 'Gracias por tu valoración', message: 'Ayuda a tus vecinos a decidir qué comer.' },
+  thanks: { title: 'Gracias por tu valoración', message: 'Ayuda a tus vecinos a elegir.' },
 };

@@ -12,7 +12,7 @@ export const en = {
     evidence: "While the report is open, moderators can see this order's chat and handoff photo.",
     categoryRequired: 'Choose what went wrong.',
     categories: {
-      food_safety: { name: 'Food safety', description: 'Illness, spoiled food or a missing allergen' },
+      food_safety: { name: 'Food safety', description: 'Illness, spoiled food or allergens' },
       not_received: { name: "I didn't get this", description: "The food wasn't handed over" },
       misleading: { name: 'Misleading', description: 'Untrue, or not as described' },
       harassment: { name: 'Harassment', description: 'Threats, abuse or unwanted contact' },
@@ -50,7 +50,7 @@ export const en = {
   deletion: {
     title: 'Delete account',
     heading: "This can't be undone",
-    message: 'Your account {{email}} is deleted straight away.',
+    message: 'We delete your account straight away. You are signed in as {{email}}.',
     erased: {
       title: 'What we erase',
       profile: 'Your name, e-mail address and photos',
@@ -63,8 +63,8 @@ export const en = {
       title_one: '{{count}} open order will be cancelled',
       title_other: '{{count}} open orders will be cancelled',
       description: "We'll tell the other person.",
-      customer: 'From {{name}} · {{time}}',
-      chef: 'For {{name}} · {{time}}',
+      customer: 'From {{name}}',
+      chef: 'For {{name}}',
       none: 'You have no open orders.',
       failed: "We couldn't check your open orders.",
     },
@@ -97,7 +97,7 @@ export const es: typeof en = {
     categories: {
       food_safety: {
         name: 'Seguridad alimentaria',
-        description: 'Malestar, comida en mal estado o un alérgeno omitido',
+        description: 'Malestar, comida en mal estado o alérgenos',
       },
       not_received: { name: 'No lo he recibido', description: 'No me entregaron la comida' },
       misleading: { name: 'Engañoso', description: 'Falso o distinto de lo descrito' },
@@ -136,7 +136,7 @@ export const es: typeof en = {
   deletion: {
     title: 'Eliminar cuenta',
     heading: 'No se puede deshacer',
-    message: 'Tu cuenta {{email}} se elimina al momento.',
+    message: 'Eliminamos tu cuenta al momento. Has iniciado sesión como {{email}}.',
     erased: {
       title: 'Qué borramos',
       profile: 'Tu nombre, tu correo y tus fotos',
@@ -149,8 +149,8 @@ export const es: typeof en = {
       title_one: 'Se cancelará {{count}} pedido abierto',
       title_other: 'Se cancelarán {{count}} pedidos abiertos',
       description: 'Avisaremos a la otra persona.',
-      customer: 'De {{name}} · {{time}}',
-      chef: 'Para {{name}} · {{time}}',
+      customer: 'De {{name}}',
+      chef: 'Para {{name}}',
       none: 'No tienes pedidos abiertos.',
       failed: 'No hemos podido comprobar tus pedidos abiertos.',
     },

@@ -1,24 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useDeleteAccountMutation } from '../../api/users';
 import { useConfirm } from '../../components/Confirm';
-import { useToast } from '../../components/Toast';
 import { useErrorToast } from '../../hooks/useErrorMessage';
-import { useAppDispatch } from '../../store/hooks';
-import { sessionEnded } from '../../store/sessionSlice';
 
-/** Returns a function that asks once, deletes the account and signs out. */
+/** Returns a function that asks once and then deletes the account, which ends the session. */
 export function useAccountDeletion(openOrderCount: number): () => Promise<void> {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const showToast = useToast();
   const showError = useErrorToast();
   const [deleteAccount] = useDeleteAccountMutation();
-
-  function finishDeletion(): void {
-    dispatch(sessionEnded({ isExpired: false }));
-    showToast({ kind: 'success', message: t('safety.deletion.done') });
-  }
 
   return async () => {
     const message = t('safety.deletion.confirmation.message');
@@ -31,7 +21,7 @@ export function useAccountDeletion(openOrderCount: number): () => Promise<void> 
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deleteAccount().unwrap().then(finishDeletion, showError);
+      await deleteAccount().unwrap().catch(showError);
     }
   };
 }

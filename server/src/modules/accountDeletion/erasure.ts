@@ -42,6 +42,7 @@ export async function anonymizeOrders(transaction: Database, userId: string, dis
     .set({
       listingName: sql`regexp_replace(listing_name, ${buildWholeWordPattern(displayName)}, '…', 'gi')`,
       pickupLabel: '',
+      note: '',
       delayIdempotencyKey: null,
       version: sql`version + 1`,
     })

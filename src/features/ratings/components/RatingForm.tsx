@@ -3,11 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { DishPhoto } from '../../../components/DishPhoto';
 import { FieldError } from '../../../components/FieldError';
-import { Column, Divider, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { ScreenBody, ScreenFooter } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
@@ -16,9 +17,11 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useUserName } from '../../../hooks/useUserName';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { SPACING } from '../../../theme';
 import { StarPicker } from './Stars';
 
 const MAX_LOW_STARS = 2;
+const PHOTO_HEIGHT_RATIO = 0.18;
 
 interface RatingFormProps {
   order: Order;
@@ -29,6 +32,7 @@ export function RatingForm({ order, onSubmit }: RatingFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDay } = useFormatters();
+  const photoHeight = useWindowDimensions().height * PHOTO_HEIGHT_RATIO;
   const name = useUserName()(order.chef);
   const form = useSchemaForm(createRatingRequestSchema, { comment: '' });
   const { field: stars, fieldState } = useController({ control: form.control, name: 'stars' });
@@ -37,21 +41,17 @@ export function RatingForm({ order, onSubmit }: RatingFormProps): ReactElement {
   return (
     <>
       <ScreenBody>
-        <Card>
-          <Row gap="md">
-            <DishPhoto name={order.listingName} photoUrl={order.photoUrl} size="thumbnail" height={56} />
-            <Column isFlexible>
-              <Text variant="heading">{`${order.quantity}× ${order.listingName}`}</Text>
-              <Text variant="detail" color="textMuted">
+        <Card isPadded={false}>
+          <DishPhoto name={order.listingName} photoUrl={order.photoUrl} size="card" height={photoHeight} />
+          <Column align="center" gap="sm" style={styles.question}>
+            <Column>
+              <Text variant="title" role="heading" align="center">
+                {order.listingName}
+              </Text>
+              <Text variant="detail" color="textMuted" align="center">
                 {t('ratings.source', { name, day: formatDay(order.startsAt, order.timeZone) })}
               </Text>
             </Column>
-          </Row>
-          <Divider />
-          <Column align="center" gap="sm">
-            <Text variant="title" role="heading" align="center">
-              {t('ratings.question')}
-            </Text>
             <StarPicker stars={stars.value} onChange={stars.onChange} />
             <FieldError message={fieldState.error && t('ratings.starsRequired')} />
           </Column>
@@ -83,3 +83,5 @@ export function RatingForm({ order, onSubmit }: RatingFormProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ question: { padding: SPACING.lg } });

@@ -51,7 +51,7 @@ export function StarPicker({ stars = 0, onChange }: StarPickerProps): ReactEleme
         ))}
       </Row>
       <Text variant="bodyStrong" color={verdictKey ? 'primary' : 'textMuted'} align="center">
-        {t(verdictKey ? `ratings.verdicts.${verdictKey}` : 'ratings.prompt')}
+        {t(verdictKey ? `ratings.verdicts.${verdictKey}` : 'ratings.question')}
       </Text>
     </>
   );

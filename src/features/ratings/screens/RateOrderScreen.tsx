@@ -17,7 +17,7 @@ import { Stars } from '../components/Stars';
 function RatingSkeleton(): ReactElement {
   return (
     <Skeleton>
-      <SkeletonBlock height={230} radius={RADIUS.card} />
+      <SkeletonBlock height={320} radius={RADIUS.card} />
       <SkeletonBlock height={16} width="30%" />
       <SkeletonBlock height={96} radius={RADIUS.control} />
     </Skeleton>

@@ -1,11 +1,12 @@
 import type { UserSummary } from '@porchplate/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSetUserBlockedMutation } from '../../../api/blocks';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Column, Row } from '../../../components/Layout';
+import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { useErrorToast } from '../../../hooks/useErrorMessage';
@@ -25,13 +26,13 @@ export function BlockedUserCard({ user }: { user: UserSummary }): ReactElement {
 
   return (
     <Card>
-      <Row gap="md">
-        <Avatar user={user} />
-        <Column isFlexible>
-          <Text variant="bodyStrong" numberOfLines={2}>
+      <Row gap="md" justify="flex-end" isWrapping>
+        <Row gap="md" style={styles.user}>
+          <Avatar user={user} />
+          <Text variant="bodyStrong" style={styles.name}>
             {name}
           </Text>
-        </Column>
+        </Row>
         <Button
           variant="secondary"
           size="small"
@@ -44,3 +45,5 @@ export function BlockedUserCard({ user }: { user: UserSummary }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ user: { flexGrow: 1, maxWidth: '100%' }, name: { minWidth: 0 } });

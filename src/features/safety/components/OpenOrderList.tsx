@@ -19,14 +19,16 @@ function OpenOrderRow({ order }: { order: Order }): ReactElement {
   const { formatWindow } = useFormatters();
   const isChef = useCurrentUser().id === order.chef.id;
   const name = useUserName()(isChef ? order.customer : order.chef);
-  const time = formatWindow(order, order.timeZone);
   return (
     <Row gap="md" style={styles.row}>
       <DishPhoto name={order.listingName} photoUrl={order.photoUrl} size="thumbnail" height={48} />
       <Column isFlexible>
         <Text variant="bodyStrong">{`${order.quantity}× ${order.listingName}`}</Text>
         <Text variant="detail" color="textMuted">
-          {t(`safety.deletion.openOrders.${isChef ? 'chef' : 'customer'}`, { name, time })}
+          {t(`safety.deletion.openOrders.${isChef ? 'chef' : 'customer'}`, { name })}
+        </Text>
+        <Text variant="detail" color="textMuted">
+          {formatWindow(order, order.timeZone)}
         </Text>
       </Column>
     </Row>

@@ -60,6 +60,7 @@ export function ReportForm({ target, onSubmit }: ReportFormProps): ReactElement 
           </Text>
           <Text variant="detail" color="textMuted">
             {t('safety.report.privacy')}
+            {isChatShared && ` ${t('safety.report.evidence')}`}
           </Text>
         </Column>
         <RowGroup>
@@ -82,7 +83,6 @@ export function ReportForm({ target, onSubmit }: ReportFormProps): ReactElement 
           name="details"
           label={t('safety.report.details.label')}
           placeholder={t('safety.report.details.placeholder')}
-          hint={isChatShared ? t('safety.report.evidence') : undefined}
           isOptional
           multiline
         />
