@@ -15,7 +15,9 @@ CREATE TABLE pickup_points (
   verification_requested_at timestamptz,
   rejection_reason text,
   revoked_at timestamptz,
-  created_at timestamptz NOT NULL
+  idempotency_key text,
+  created_at timestamptz NOT NULL,
+  UNIQUE (chef_id, idempotency_key)
 );
 CREATE INDEX ON pickup_points (chef_id, created_at, id);
 CREATE INDEX ON pickup_points (verification_requested_at, id) WHERE verification = 'pending';
@@ -37,7 +39,9 @@ CREATE TABLE listings (
   preparation_minutes integer CHECK (preparation_minutes > 0),
   max_quantity integer CHECK (max_quantity > 0),
   removed_at timestamptz,
+  idempotency_key text,
   created_at timestamptz NOT NULL,
+  UNIQUE (chef_id, idempotency_key),
   CHECK (removed_at IS NULL OR NOT published)
 );
 CREATE INDEX ON listings (chef_id, created_at, id);

@@ -84,7 +84,7 @@ function createPostcodeEntries({ addresses }: Extract, findLocality: LocalityFin
     });
 }
 
-/** Stands in for the town of an extract that is cut so tightly that it lacks the town's own node. */
+/** The fallback town of an extract that is cut so tightly that it lacks the town's own node. */
 function toPlace({ name, population, lat, lng }: WorldTown): ExtractPlace {
   return { name, alternativeNames: [], kind: 'town', population, isNotable: false, qualifiers: [], lat, lng };
 }

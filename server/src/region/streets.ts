@@ -39,7 +39,7 @@ function isGenericWord(word: string): boolean {
   return GENERIC_WORDS.has(word);
 }
 
-function findCommonestName(members: { name: string }[]): string {
+function findMostFrequentName(members: { name: string }[]): string {
   const groups = [...groupBy(members, member => member.name)];
   return groups.reduce((commonest, group) => (group[1].length > commonest[1].length ? group : commonest))[0];
 }
@@ -64,7 +64,7 @@ export function groupStreets({ roads, addresses }: Extract): Street[] {
       const points = roadMembers.length > 0 ? roadMembers : cluster;
       return {
         id: index,
-        name: findCommonestName(points),
+        name: findMostFrequentName(points),
         roads: [...new Set(cluster.flatMap(member => member.road ?? []))],
         addresses: cluster.flatMap(member => member.address ?? []),
         points,

@@ -53,6 +53,19 @@ describe('creating a listing', () => {
     expect(response.data.error.field).toBe('photoId');
   });
 
+  it('applies a repeated Idempotency-Key to the first listing', async () => {
+    const chef = await createChef();
+    const request = buildListing((await createPickupPoint(chef)).id);
+    const options = { headers: { 'idempotency-key': 'key' } };
+    const { id } = await getBody(chef.post('/listings', request, options));
+
+    await chef.post('/listings', { ...request, priceMinor: 900 }, options);
+
+    expect((await chef.get('/me/listings')).data.items).toMatchObject([
+      { id, priceMinor: 900, windows: [{ portions: 5 }] },
+    ]);
+  });
+
   it('refuses a revoked point', async () => {
     const { chef, pickupPoint } = await createPublishedListing();
     await chef.post(`/pickup-points/${pickupPoint.id}/revoke`);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { PaymentMethod } from '@porchplate/contract';
 import { sql, type Insertable, type RawBuilder, type SelectQueryBuilder, type Updateable } from 'kysely';
 import type { Database } from '../../infrastructure/database';
@@ -89,8 +90,22 @@ export function lockChefListing(transaction: Database, chefId: string, id: strin
     .executeTakeFirst();
 }
 
-export function insertListing(transaction: Database, values: Insertable<Tables['listings']>): Promise<ListingRow> {
-  return transaction.insertInto('listings').values(values).returningAll().executeTakeFirstOrThrow();
+/** Inserts nothing when the chef has already used values.idempotencyKey, and returns the id of the row that has it. */
+export async function insertListing(
+  database: Database,
+  values: Insertable<Tables['listings']>,
+): Promise<{ id: string; isRepeated: boolean }> {
+  const newId = randomUUID();
+  // The update changes nothing. Unlike "do nothing", it makes the statement return the existing row.
+  const { id } = await database
+    .insertInto('listings')
+    .values({ ...values, id: newId })
+    .onConflict(conflict =>
+      conflict.columns(['chefId', 'idempotencyKey']).doUpdateSet({ createdAt: eb => eb.ref('listings.createdAt') }),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return { id, isRepeated: id !== newId };
 }
 
 export async function updateListingRow(

@@ -1,6 +1,7 @@
 import {
   createListingRequestSchema,
   createPageSchema,
+  idempotencyHeadersSchema,
   idParamsSchema,
   listingSchema,
   noContentSchema,
@@ -21,8 +22,11 @@ export const listingRoutes: FastifyPluginAsyncZod = async app => {
 
   app.post(
     '/listings',
-    { schema: { body: createListingRequestSchema, response: { 201: listingSchema } } },
-    async (request, reply) => reply.status(201).send(await createListing(request.context, request.body)),
+    {
+      schema: { headers: idempotencyHeadersSchema, body: createListingRequestSchema, response: { 201: listingSchema } },
+    },
+    async (request, reply) =>
+      reply.status(201).send(await createListing(request.context, request.body, request.headers['idempotency-key'])),
   );
 
   app.get('/listings/:id', { schema: { params: idParamsSchema, response: { 200: listingSchema } } }, request =>

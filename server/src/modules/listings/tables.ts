@@ -18,6 +18,7 @@ export interface ListingTables {
     preparationMinutes: number | null;
     maxQuantity: number | null;
     removedAt: Date | null;
+    idempotencyKey: string | null;
     createdAt: Date;
   };
   pickupWindows: {

@@ -6,6 +6,7 @@ import { createChef, createCustomer } from '../../../test/factories/users';
 import { context, listNotificationKinds } from '../../../test/testServer';
 
 const POINT_FIELDS = { label: 'Stall 12', instructions: '', precisionMode: 'always', ...PIN };
+const KEY_OPTIONS = { headers: { 'idempotency-key': 'key' } };
 const OTHER_PIN = { lat: 51.51, lng: -0.13 };
 
 describe('creating a pickup point', () => {
@@ -16,6 +17,23 @@ describe('creating a pickup point', () => {
       status: 201,
       data: { ...PIN, timeZone: 'Europe/London', verification: 'none', published: true },
     });
+  });
+
+  it('applies a repeated Idempotency-Key to the first point', async () => {
+    const chef = await createChef();
+    const { id } = await getBody(chef.post('/pickup-points', POINT_FIELDS, KEY_OPTIONS));
+
+    await chef.post('/pickup-points', { ...POINT_FIELDS, label: 'Stall 14' }, KEY_OPTIONS);
+
+    expect((await chef.get('/pickup-points')).data.items).toMatchObject([{ id, label: 'Stall 14' }]);
+  });
+
+  it('keeps the Idempotency-Key separate for each chef', async () => {
+    const otherPoint = await getBody((await createChef()).post('/pickup-points', POINT_FIELDS, KEY_OPTIONS));
+
+    const point = await getBody((await createChef()).post('/pickup-points', POINT_FIELDS, KEY_OPTIONS));
+
+    expect(point.id).not.toBe(otherPoint.id);
   });
 
   it('refuses a user who is not a chef', async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql, type Insertable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import type { Database } from '../../infrastructure/database';
 import { listPageRows, type PageRequest } from '../../infrastructure/pagination';
@@ -49,11 +50,22 @@ export function lockChefPickupPoints(transaction: Database, chefId: string, ids:
     .execute();
 }
 
-export function insertPickupPoint(
+/** Inserts nothing when the chef has already used values.idempotencyKey, and returns the id of the row that has it. */
+export async function insertPickupPoint(
   database: Database,
   values: Insertable<Tables['pickupPoints']>,
-): Promise<PickupPointRow> {
-  return database.insertInto('pickupPoints').values(values).returningAll().executeTakeFirstOrThrow();
+): Promise<{ id: string; isRepeated: boolean }> {
+  const newId = randomUUID();
+  // The update changes nothing. Unlike "do nothing", it makes the statement return the existing row.
+  const { id } = await database
+    .insertInto('pickupPoints')
+    .values({ ...values, id: newId })
+    .onConflict(conflict =>
+      conflict.columns(['chefId', 'idempotencyKey']).doUpdateSet({ createdAt: eb => eb.ref('pickupPoints.createdAt') }),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return { id, isRepeated: id !== newId };
 }
 
 export function updatePickupPointRow(

@@ -1,6 +1,7 @@
 import {
   createPageSchema,
   createPickupPointRequestSchema,
+  idempotencyHeadersSchema,
   idParamsSchema,
   moveListingsRequestSchema,
   pageQuerySchema,
@@ -30,8 +31,17 @@ export const pickupPointRoutes: FastifyPluginAsyncZod = async app => {
 
   app.post(
     '/pickup-points',
-    { schema: { body: createPickupPointRequestSchema, response: { 201: pickupPointSchema } } },
-    async (request, reply) => reply.status(201).send(await createPickupPoint(request.context, request.body)),
+    {
+      schema: {
+        headers: idempotencyHeadersSchema,
+        body: createPickupPointRequestSchema,
+        response: { 201: pickupPointSchema },
+      },
+    },
+    async (request, reply) =>
+      reply
+        .status(201)
+        .send(await createPickupPoint(request.context, request.body, request.headers['idempotency-key'])),
   );
 
   app.get('/pickup-points/:id', { schema: resourceSchema }, request =>

@@ -82,18 +82,21 @@ export async function listOwnPickupPoints(context: RequestContext, query: PageQu
   return createPage(rows, query.limit, row => [row.createdAt, row.id], toPickupPoint);
 }
 
+/** A repeated idempotencyKey applies the request to the point that it created: the chef may edit the form before a retry. */
 export async function createPickupPoint(
   context: RequestContext,
   request: CreatePickupPointRequest,
+  idempotencyKey: string | undefined,
 ): Promise<PickupPoint> {
   assertChef(context);
-  const row = await insertPickupPoint(context.database, {
+  const { id, isRepeated } = await insertPickupPoint(context.database, {
     ...request,
     ...derivePublicColumns(request),
     chefId: context.userId,
+    idempotencyKey,
     createdAt: context.clock.now(),
   });
-  return toPickupPoint({ ...row, listingCount: 0, openOrderCount: 0 });
+  return isRepeated ? updatePickupPoint(context, id, request) : getPickupPointById(context.database, id);
 }
 
 export function updatePickupPoint(

@@ -18,6 +18,7 @@ export interface PickupPointTables {
     verificationRequestedAt: Date | null;
     rejectionReason: string | null;
     revokedAt: Date | null;
+    idempotencyKey: string | null;
     createdAt: Date;
   };
 }
