@@ -1,9 +1,10 @@
 import type { GeocodeKind } from '@porchplate/contract';
+import { groupBy } from '../infrastructure/collections';
 import { listCountryKeys } from '../modules/geocoding/countries';
 import type { AddressRow, IntersectionRow } from '../modules/geocoding/tables';
 import { hasDigit } from '../modules/geocoding/words';
 import type { Extract, ExtractPlace } from './extract';
-import { clusterPoints, getBoundsCentre, getCentralPoint, groupBy } from './geometry';
+import { clusterPoints, getBoundsCentre, getCentralPoint } from './geometry';
 import { createLocalityFinder, getPopulation, getRadiusMeters, type LocalityFinder } from './localities';
 import { getTownWeight, listLocalityKeys, type GazetteerEntry } from './nameRows';
 import { createAddressRows, createIntersectionRows, createStreetEntry, groupStreets } from './streets';

@@ -1,4 +1,5 @@
 import { calculateDistanceMeters, type Coordinates } from '@porchplate/contract';
+import { groupBy } from '../infrastructure/collections';
 
 export interface Bounds {
   west: number;
@@ -36,17 +37,6 @@ export function getCentralPoint<Point extends Coordinates>(points: Point[]): Poi
   return points.reduce((nearest, point) =>
     calculateDistanceMeters(point, centre) < calculateDistanceMeters(nearest, centre) ? point : nearest,
   );
-}
-
-export function groupBy<Item, Key>(items: Iterable<Item>, getKey: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
 }
 
 /** Splits points into groups that are connected through adjacent cells of a grid. */

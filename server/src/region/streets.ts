@@ -1,9 +1,10 @@
 import type { Coordinates } from '@porchplate/contract';
+import { groupBy } from '../infrastructure/collections';
 import type { AddressRow, IntersectionRow } from '../modules/geocoding/tables';
 import { EXPANSIONS, GENERIC_WORDS } from '../modules/geocoding/vocabulary';
 import { joinSearchKey, parseNumericPart, splitFoldedWords } from '../modules/geocoding/words';
 import type { Extract, ExtractAddress, ExtractRoad } from './extract';
-import { clusterPoints, getCentralPoint, groupBy } from './geometry';
+import { clusterPoints, getCentralPoint } from './geometry';
 import type { LocalityFinder } from './localities';
 import { listLocalityKeys, type GazetteerEntry } from './nameRows';
 

@@ -1,18 +1,12 @@
 import { OPEN_ORDER_STATUSES, type Dashboard, type DashboardQuery, type PickupSlot } from '@porchplate/contract';
 import type { RequestContext } from '../../context';
+import { groupBy, type Group } from '../../infrastructure/collections';
 import { formatZonedTime } from '../../infrastructure/time';
 import { listOrderDetails, type OrderDetails } from '../orders/detailsRepository';
 import { toOrder } from '../orders/presenter';
 import { assertChef } from '../users/service';
 import { getChefOverview, listOpenSlots, matchDashboardOrders, type OpenSlotRow } from './repository';
-import {
-  calculateAmountsToCollect,
-  calculatePortionTotals,
-  groupItems,
-  isHoldingPortions,
-  sumValues,
-  type Group,
-} from './totals';
+import { calculateAmountsToCollect, calculatePortionTotals, isHoldingPortions, sumValues } from './totals';
 
 type SlotTimes = Omit<OpenSlotRow, 'orderCount'>;
 
@@ -49,11 +43,8 @@ function toPickupSlot(context: RequestContext, rows: Group<OrderDetails>): Picku
 }
 
 function countOpenOrdersByDate(openSlots: OpenSlotRow[]): Dashboard['openOrderCounts'] {
-  const datedSlots = openSlots.map(slot => ({ ...slot, date: getCalendarDate(slot.startsAt, slot.timeZone) }));
-  return groupItems(datedSlots, slot => slot.date).map(group => ({
-    date: group[0].date,
-    orderCount: sumValues(group, slot => slot.orderCount),
-  }));
+  const slotsByDate = groupBy(openSlots, slot => getCalendarDate(slot.startsAt, slot.timeZone));
+  return [...slotsByDate].map(([date, slots]) => ({ date, orderCount: sumValues(slots, slot => slot.orderCount) }));
 }
 
 export async function getDashboard(context: RequestContext, query: DashboardQuery): Promise<Dashboard> {
@@ -68,7 +59,7 @@ export async function getDashboard(context: RequestContext, query: DashboardQuer
   const overdueSlotKeys = overdueSlots.map(getSlotKey);
   const rows = await listOrderDetails(database, userId, matchDashboardOrders(userId, date, overdueSlots));
 
-  const pickupSlots = groupItems(rows, getSlotKey)
+  const pickupSlots = [...groupBy(rows, getSlotKey).values()]
     .filter(([slot]) => isOverlappingDate(slot, date) || overdueSlotKeys.includes(getSlotKey(slot)))
     .sort(([first], [second]) => first.startsAt.getTime() - second.startsAt.getTime())
     .map(slotRows => toPickupSlot(context, slotRows));

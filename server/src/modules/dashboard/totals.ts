@@ -5,22 +5,7 @@ import {
   type Order,
   type PickupSlot,
 } from '@porchplate/contract';
-
-export type Group<Item> = [Item, ...Item[]];
-
-/** Groups keep the order of their first items. */
-export function groupItems<Item>(items: Item[], getKey: (item: Item) => string): Group<Item>[] {
-  const groupByKey = new Map<string, Group<Item>>();
-  for (const item of items) {
-    const group = groupByKey.get(getKey(item));
-    if (group) {
-      group.push(item);
-    } else {
-      groupByKey.set(getKey(item), [item]);
-    }
-  }
-  return [...groupByKey.values()];
-}
+import { groupBy } from '../../infrastructure/collections';
 
 export function sumValues<Item>(items: Item[], getValue: (item: Item) => number): number {
   return items.reduce((total, item) => total + getValue(item), 0);
@@ -31,9 +16,9 @@ export function isHoldingPortions(order: Order): boolean {
 }
 
 export function calculatePortionTotals(orders: Order[]): PickupSlot['portionTotals'] {
-  return groupItems(orders.filter(isHoldingPortions), order => order.listingId)
-    .map(group => ({
-      listingId: group[0].listingId,
+  return [...groupBy(orders.filter(isHoldingPortions), order => order.listingId)]
+    .map(([listingId, group]) => ({
+      listingId,
       listingName: group[0].listingName,
       portionCount: sumValues(group, order => order.quantity),
     }))
@@ -42,8 +27,8 @@ export function calculatePortionTotals(orders: Order[]): PickupSlot['portionTota
 
 export function calculateAmountsToCollect(orders: Order[]): Money[] {
   const openOrders = orders.filter(order => OPEN_ORDER_STATUSES.includes(order.status));
-  return groupItems(openOrders, order => order.currency).map(group => ({
-    currency: group[0].currency,
+  return [...groupBy(openOrders, order => order.currency)].map(([currency, group]) => ({
+    currency,
     amountMinor: sumValues(group, order => order.priceMinor * order.quantity),
   }));
 }
