@@ -42,7 +42,7 @@ export function withPreparedStatements(pool: pg.Pool): PostgresPool {
       return {
         query: (text: string, values: unknown[]) => runQuery(client, text, values),
         release: (isBroken?: boolean) => client.release(isBroken),
-      } as PostgresPoolClient;
+      } as unknown as PostgresPoolClient;
     },
     end: () => pool.end(),
   };
