@@ -111,7 +111,8 @@ async function findRepeatedOrder(
   request: CreateOrderRequest,
   idempotencyKey: string,
 ): Promise<OrderDetails | undefined> {
-  const [order] = await listOrderDetails(database, userId, orderExpression.and({ customerId: userId, idempotencyKey }));
+  const condition = orderExpression.and({ 'orders.customerId': userId, 'orders.idempotencyKey': idempotencyKey });
+  const [order] = await listOrderDetails(database, userId, condition);
   if (order && !order.requestHash?.equals(hashRequest(request))) {
     throw new ApiError('idempotency_key_reused', 'Idempotency-Key belongs to an order with another body');
   }
