@@ -1,11 +1,21 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { LIMITS } from './limits';
-import { formatPriceInput, parsePrice } from './money';
+import { currencySchema, formatPriceInput, parsePrice } from './money';
 
 const PROPERTY_OPTIONS = { seed: 4217, numRuns: 1000 };
 const priceArbitrary = fc.integer({ min: 0, max: LIMITS.maxPriceMinor });
 const currencyArbitrary = fc.constantFrom('USD', 'JPY', 'KWD');
+
+describe('currencySchema', () => {
+  it('ignores case and surrounding spaces', () => {
+    expect(currencySchema.parse(' eur ')).toBe('EUR');
+  });
+
+  it.each(['UDS', 'XXX', 'XAU', 'DEM', 'US', '$', ''])('refuses "%s"', code => {
+    expect(currencySchema.safeParse(code).success).toBe(false);
+  });
+});
 
 describe('parsePrice', () => {
   it.each([

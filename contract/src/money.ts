@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { CURRENCY_CODES } from './currencyCodes';
 import { LIMITS } from './limits';
 
 export const currencySchema = z
   .string()
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{3}$/);
+  .refine(code => CURRENCY_CODES.has(code), 'must be an ISO 4217 currency code');
 
 export const moneySchema = z.object({ amountMinor: z.int(), currency: z.string() });
 export type Money = z.infer<typeof moneySchema>;
