@@ -23,8 +23,13 @@ const listingsApi = api.injectEndpoints({
       providesTags: ['Listing', 'OrderList'],
       keepUnusedDataFor: OFFLINE_RETENTION_SEC,
     }),
-    createListing: build.mutation<Listing, CreateListingRequest>({
-      query: data => ({ method: 'POST', url: '/listings', data }),
+    createListing: build.mutation<Listing, CreateListingRequest & { idempotencyKey: string }>({
+      query: ({ idempotencyKey, ...data }) => ({
+        method: 'POST',
+        url: '/listings',
+        data,
+        headers: { 'Idempotency-Key': idempotencyKey },
+      }),
       invalidatesTags: LISTING_CHANGE_TAGS,
     }),
     updateListing: build.mutation<Listing, UpdateListingRequest & { listingId: string }>({
@@ -48,6 +53,7 @@ const listingsApi = api.injectEndpoints({
 
 export const {
   useGetListingQuery,
+  useLazyGetListingQuery,
   useListOwnListingsInfiniteQuery,
   useCreateListingMutation,
   useUpdateListingMutation,

@@ -30,8 +30,13 @@ const pickupPointsApi = api.injectEndpoints({
       query: pickupPointId => ({ url: `/pickup-points/${pickupPointId}` }),
       providesTags: PICKUP_POINT_TAGS,
     }),
-    createPickupPoint: build.mutation<PickupPoint, CreatePickupPointRequest>({
-      query: data => ({ method: 'POST', url: '/pickup-points', data }),
+    createPickupPoint: build.mutation<PickupPoint, CreatePickupPointRequest & { idempotencyKey: string }>({
+      query: ({ idempotencyKey, ...data }) => ({
+        method: 'POST',
+        url: '/pickup-points',
+        data,
+        headers: { 'Idempotency-Key': idempotencyKey },
+      }),
       invalidatesTags: PICKUP_POINT_TAGS,
     }),
     updatePickupPoint: build.mutation<PickupPoint, UpdatePickupPointRequest & { pickupPointId: string }>({

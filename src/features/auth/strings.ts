@@ -19,7 +19,7 @@ export const en = {
     resendCountdown: 'New code in {{count}} s',
     resent: 'We sent you a new code.',
   },
-  links: { terms: 'Terms', privacy: 'Privacy', support: 'Support', failed: "We couldn't open that link." },
+  links: { terms: 'Terms', privacy: 'Privacy', support: 'Support' },
   signOut: 'Sign out',
 };
 
@@ -44,6 +44,6 @@ export const es: typeof en = {
     resendCountdown: 'Otro código en {{count}} s',
     resent: 'Te hemos enviado otro código.',
   },
-  links: { terms: 'Condiciones', privacy: 'Privacidad', support: 'Ayuda', failed: 'No hemos podido abrir el enlace.' },
+  links: { terms: 'Condiciones', privacy: 'Privacidad', support: 'Ayuda' },
   signOut: 'Cerrar sesión',
 };

@@ -19,4 +19,10 @@ describe('calculateEarlyArrivalSec', () => {
 
     expect(calculateEarlyArrivalSec(order, etaSec, new Date('2027-01-15T17:00:00Z'))).toBe(expectedSec);
   });
+
+  it("measures to the window's start when the order has no ready time", () => {
+    const order = { readyAt: null, startsAt: '2027-01-15T17:30:00Z' };
+
+    expect(calculateEarlyArrivalSec(order, 300, new Date('2027-01-15T17:00:00Z'))).toBe(1500);
+  });
 });

@@ -13,15 +13,15 @@ export function findNearestOccurrence(pickedTime: Date, referenceTime: Date, tim
     : pickedTime;
 }
 
-/** How long before readyAt the customer arrives, or null when the food is ready by then. */
+/** How long before readyAt, or else startsAt, the customer arrives. Null when the food is ready by then. */
 export function calculateEarlyArrivalSec(
-  order: Pick<Order, 'readyAt'>,
+  order: Pick<Order, 'readyAt' | 'startsAt'>,
   etaSec: number | null,
   now: Date,
 ): number | null {
-  if (etaSec === null || order.readyAt === null) {
+  if (etaSec === null) {
     return null;
   }
-  const earlySec = (Date.parse(order.readyAt) - now.getTime()) / 1000 - etaSec;
+  const earlySec = (Date.parse(order.readyAt ?? order.startsAt) - now.getTime()) / 1000 - etaSec;
   return earlySec >= MIN_EARLY_ARRIVAL_SEC ? earlySec : null;
 }

@@ -52,7 +52,7 @@ export const en = {
     too_many_decimals: "That's too many decimals for {{currency}}. Enter a price like {{example}}.",
     too_large: "That price is too high. Check it's right.",
     other_currency: 'That symbol is not {{currency}}. Remove it, or change the currency.',
-    currency: 'Use a code like USD or EUR.',
+    currency: 'Unknown currency. Use a code like USD or EUR.',
     wholeNumber: 'Enter a whole number.',
   },
   windows: {
@@ -175,7 +175,7 @@ export const es: typeof en = {
     too_many_decimals: 'Son demasiados decimales para {{currency}}. Escribe un precio como {{example}}.',
     too_large: 'Ese precio es demasiado alto. Compruébalo.',
     other_currency: 'Ese símbolo no es de {{currency}}. Quítalo o cambia la moneda.',
-    currency: 'Usa un código como USD o EUR.',
+    currency: 'Moneda desconocida. Usa un código como USD o EUR.',
     wholeNumber: 'Escribe un número entero.',
   },
   windows: {

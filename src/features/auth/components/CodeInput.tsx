@@ -28,6 +28,13 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactE
     }
   }, [isInvalid, offset]);
 
+  function changeText(text: string): void {
+    const digits = text.replace(/\D/g, '');
+    // Digits that are typed or pasted after a refused code replace it.
+    const startIndex = isInvalid && digits.length > code.length && digits.startsWith(code) ? code.length : 0;
+    onChange(digits.slice(startIndex, startIndex + LIMITS.signInCodeLength));
+  }
+
   return (
     <Animated.View style={shakeStyle}>
       <Row aria-hidden>
@@ -45,7 +52,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactE
       <TextInput
         aria-label={t('auth.code.label')}
         value={code}
-        onChangeText={text => onChange(text.replace(/\D/g, '').slice(0, LIMITS.signInCodeLength))}
+        onChangeText={changeText}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -42,6 +42,18 @@ describe('CodeEntryScreen', () => {
     expect(await screen.findByText('Invalid or expired code')).toBeOnTheScreen();
   });
 
+  it('replaces a refused code with the one that is pasted after it', async () => {
+    mockServer.onPost('/auth/verify').reply(401, buildErrorBody('invalid_code'));
+    renderCodeEntry();
+    await pasteCode('123456');
+    await screen.findByText('Invalid or expired code');
+
+    await pasteCode('123456654321');
+
+    await screen.findByText('Invalid or expired code');
+    expect(listRequestBodies('post', '/auth/verify')).toMatchObject([{ code: '123456' }, { code: '654321' }]);
+  });
+
   it('delays a new code by 30 seconds', () => {
     renderCodeEntry();
 

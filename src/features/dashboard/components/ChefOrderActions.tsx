@@ -8,7 +8,7 @@ import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { Sheet } from '../../../components/Sheet';
 import { useErrorToast } from '../../../hooks/useErrorMessage';
-import { useWaitForRefetch } from '../hooks/useWaitForRefetch';
+import { useWaitForRefetch } from '../../../hooks/useWaitForRefetch';
 import { DeclineForm } from './DeclineForm';
 import { ReadyTimeForm } from './ReadyTimeForm';
 

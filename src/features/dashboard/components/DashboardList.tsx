@@ -2,7 +2,7 @@ import type { Dashboard } from '@porchplate/contract';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { Tag } from '../../../components/Tag';
@@ -26,6 +26,7 @@ interface DashboardListProps {
 export function DashboardList({ dashboard, searchText, header, onRefresh }: DashboardListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { height: windowHeight } = useWindowDimensions();
   const refreshControl = useRefreshControl(onRefresh);
   const arrivingOrderIds = useArrivingOrderIds(dashboard.pickupSlots);
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
@@ -81,6 +82,8 @@ export function DashboardList({ dashboard, searchText, header, onRefresh }: Dash
       ListFooterComponent={
         <DashboardEmptyState dashboard={dashboard} isSearching={searchText !== ''} hasItems={items.length > 0} />
       }
+      // A row owns its open sheet, so it must stay mounted when the sheet's keyboard shrinks the list.
+      drawDistance={windowHeight}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -36,7 +36,13 @@ export function DaySelector({ today, openOrderCounts, selectedDate, onSelect }: 
 
   return (
     <Row gap="xs" style={styles.selector}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
         {dates.map(date => (
           <Chip
             key={date}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useChangeOrderMutation } from '../../../api/orders';
 import { Button } from '../../../components/Button';
+import { OfflineNote } from '../../../components/OfflineNote';
 import { Text } from '../../../components/Text';
 import { FormTextField } from '../../../components/TextField';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
@@ -39,6 +40,7 @@ export function DeclineForm({ order, onDone }: { order: Order; onDone(): void })
         isOptional
         multiline
       />
+      <OfflineNote />
       <Button label={t('dashboard.decline.confirm')} variant="danger" onPress={submit} requiresConnection />
     </>
   );

@@ -7,6 +7,7 @@ import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/FieldError';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
+import { OfflineNote } from '../../../components/OfflineNote';
 import { Text } from '../../../components/Text';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useUserName } from '../../../hooks/useUserName';
@@ -74,6 +75,7 @@ export function ReadyTimeForm({ order, onDone }: { order: Order; onDone(): void 
           variant="secondary"
           onPress={() => setIsPickerOpen(true)}
         />
+        <OfflineNote />
         <Button label={t('dashboard.readyTime.save')} onPress={saveReadyTime} requiresConnection />
       </Column>
       {isPickerOpen && (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/FieldError';
 import { Column } from '../../../components/Layout';
+import { OfflineNote } from '../../../components/OfflineNote';
 import { Text } from '../../../components/Text';
 import { FormTextField } from '../../../components/TextField';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
@@ -35,6 +36,7 @@ export function SlotDelayForm({ slot, onDone }: SlotFormProps): ReactElement {
       <Text color="textMuted">{t('dashboard.slot.delay.message')}</Text>
       <FieldError message={errorMessage} />
       <Column gap="sm">
+        <OfflineNote />
         {DELAY_OPTIONS_MINUTES.map(minutes => (
           <Button
             key={minutes}
@@ -71,6 +73,7 @@ export function SlotMessageForm({ slot, onDone }: SlotFormProps): ReactElement {
         hint={t('dashboard.slot.compose.hint')}
         multiline
       />
+      <OfflineNote />
       <Button label={t('dashboard.slot.compose.send')} icon="send" onPress={submit} requiresConnection />
     </>
   );

@@ -2,8 +2,8 @@ import type { Order } from '@porchplate/contract';
 import { useTranslation } from 'react-i18next';
 import { useRunSlotActionMutation, type SlotAction } from '../../../api/dashboard';
 import { useToast } from '../../../components/Toast';
+import { useWaitForRefetch } from '../../../hooks/useWaitForRefetch';
 import { describeSkippedOrders } from '../slotActionReport';
-import { useWaitForRefetch } from './useWaitForRefetch';
 
 /** Returns a function that runs an action on the slot of the given orders and reports it. It rejects on a failure. */
 export function useSlotAction(orders: Order[]): (slotAction: SlotAction) => Promise<void> {

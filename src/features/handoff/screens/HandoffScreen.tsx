@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useChangeOrderMutation } from '../../../api/orders';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
+import { RequiredPhotoActions, RequiredPhotoField } from '../../../components/RequiredPhotoField';
 import { Screen, ScreenBody, ScreenFooter } from '../../../components/Screen';
 import { StackHeader } from '../../../components/ScreenHeader';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
@@ -12,12 +13,11 @@ import { useToast } from '../../../components/Toast';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useErrorToast } from '../../../hooks/useErrorMessage';
 import { useOrder } from '../../../hooks/useOrder';
+import { useRequiredPhoto } from '../../../hooks/useRequiredPhoto';
 import { useUserName } from '../../../hooks/useUserName';
 import type { ScreenProps } from '../../../navigation/types';
 import { RADIUS } from '../../../theme';
 import { HandoffSummary } from '../components/HandoffSummary';
-import { RequiredPhotoActions, RequiredPhotoField } from '../components/RequiredPhotoField';
-import { useRequiredPhoto } from '../hooks/useRequiredPhoto';
 
 function HandoffForm({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

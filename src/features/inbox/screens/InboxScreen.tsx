@@ -14,7 +14,7 @@ import { TabHeader } from '../../../components/ScreenHeader';
 import { useErrorToast } from '../../../hooks/useErrorMessage';
 import { useMode } from '../../../hooks/useMode';
 import { NotificationRow } from '../components/NotificationRow';
-import { useOpenNotification } from '../useOpenNotification';
+import { useOpenNotification } from '../hooks/useOpenNotification';
 
 function EmptyInbox(): ReactElement {
   const { t } = useTranslation();

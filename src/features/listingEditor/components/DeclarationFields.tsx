@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { FieldError } from '../../../components/FieldError';
+import { FieldAnchor } from '../../../components/FormBody';
 import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup, Section } from '../../../components/Section';
@@ -31,44 +32,46 @@ export function DeclarationFields({ control, isStored }: DeclarationFieldsProps)
 
   return (
     <>
-      <Section title={t('listingEditor.allergens.title')} description={t('listingEditor.allergens.description')}>
-        <RowGroup>
-          <Column>
+      <FieldAnchor ref={allergens.ref}>
+        <Section title={t('listingEditor.allergens.title')} description={t('listingEditor.allergens.description')}>
+          <RowGroup>
+            <Column>
+              <ListRow
+                label={t('listingEditor.allergens.listed')}
+                isSelected={hasAllergens.value}
+                onPress={() => hasAllergens.onChange(true)}
+              />
+              {hasAllergens.value && (
+                <Column gap="sm" style={styles.allergens}>
+                  <FieldError message={fieldState.error?.message} />
+                  <ChipGroup
+                    options={ALLERGENS}
+                    selectedValues={allergens.value ?? []}
+                    getLabel={allergen => t(`common.allergens.${allergen}`)}
+                    onChange={allergens.onChange}
+                  />
+                  {isStored && (
+                    <Text variant="detail" color="textMuted">
+                      {t('listingEditor.allergens.alert')}
+                    </Text>
+                  )}
+                </Column>
+              )}
+            </Column>
             <ListRow
-              label={t('listingEditor.allergens.listed')}
-              isSelected={hasAllergens.value}
-              onPress={() => hasAllergens.onChange(true)}
+              label={t('listingEditor.allergens.none')}
+              isSelected={!hasAllergens.value && allergens.value !== null}
+              onPress={() => setDeclaration(false, [])}
             />
-            {hasAllergens.value && (
-              <Column gap="sm" style={styles.allergens}>
-                <ChipGroup
-                  options={ALLERGENS}
-                  selectedValues={allergens.value ?? []}
-                  getLabel={allergen => t(`common.allergens.${allergen}`)}
-                  onChange={allergens.onChange}
-                />
-                <FieldError message={fieldState.error?.message} />
-                {isStored && (
-                  <Text variant="detail" color="textMuted">
-                    {t('listingEditor.allergens.alert')}
-                  </Text>
-                )}
-              </Column>
-            )}
-          </Column>
-          <ListRow
-            label={t('listingEditor.allergens.none')}
-            isSelected={!hasAllergens.value && allergens.value !== null}
-            onPress={() => setDeclaration(false, [])}
-          />
-          <ListRow
-            label={t('listingEditor.allergens.undeclared')}
-            description={t('listingEditor.allergens.undeclaredHint')}
-            isSelected={!hasAllergens.value && allergens.value === null}
-            onPress={() => setDeclaration(false, null)}
-          />
-        </RowGroup>
-      </Section>
+            <ListRow
+              label={t('listingEditor.allergens.undeclared')}
+              description={t('listingEditor.allergens.undeclaredHint')}
+              isSelected={!hasAllergens.value && allergens.value === null}
+              onPress={() => setDeclaration(false, null)}
+            />
+          </RowGroup>
+        </Section>
+      </FieldAnchor>
       <Section title={t('listingEditor.dietaryTags')}>
         <ChipGroup
           options={DIETARY_TAGS}

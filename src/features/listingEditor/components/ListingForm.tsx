@@ -5,8 +5,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/FieldError';
+import { FieldAnchor, FormBody } from '../../../components/FormBody';
 import { Notice } from '../../../components/Notice';
-import { ScreenBody } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { FormTextField } from '../../../components/TextField';
 import { useToast } from '../../../components/Toast';
@@ -46,12 +46,12 @@ export function ListingForm(props: ListingFormProps): ReactElement {
   const getErrorMessage = useErrorMessage();
   const offerNotifications = useNotificationPrompt();
   const { confirmDeletion } = useListingActions();
-  const { saveListing, repeatWindows } = useSaveListing(listing?.id);
   const photo = usePhotoDraft('listing', initialPhoto);
   const schema = useMemo(() => createListingFormSchema(t), [t]);
   const form = useSchemaForm(schema, initialValues);
   const { control, formState } = form;
   const { field: pointField, fieldState: pointState } = useController({ control, name: 'pickupPointId' });
+  const { saveListing, repeatWindows } = useSaveListing(form, listing);
   const showSaveError = useShowSaveError(form, listing);
   const allowLeaving = useDiscardGuard(formState.isDirty || photo.isChanged);
   // Each button ignores its own second tap, but not a tap on the other button.
@@ -76,7 +76,7 @@ export function ListingForm(props: ListingFormProps): ReactElement {
   async function saveValues(values: ValidListing, published: boolean | undefined): Promise<void> {
     const savedListing = await saveListing({ ...values, published, photoId: await photo.uploadPhoto() });
     try {
-      await repeatWindows(savedListing, values.windows);
+      await repeatWindows(savedListing);
     } catch (error) {
       showToast({
         kind: 'error',
@@ -106,22 +106,24 @@ export function ListingForm(props: ListingFormProps): ReactElement {
 
   return (
     <>
-      <ScreenBody>
+      <FormBody>
         {listing?.isRemoved && (
           <Notice tone="danger" icon="shield-alert-outline" message={t('errors.listing_removed')} />
         )}
         <BasicFields control={control} photo={photo} onNameSubmit={() => form.setFocus('priceMinor')} />
         <WindowsField control={control} timeZone={timeZone} listing={listing} otherListings={otherListings} />
-        <Section title={t('listingEditor.fields.pickupPoint')}>
-          {!selectedPoint && (
-            <Notice tone="warning" icon="map-marker-off-outline" message={t('listingEditor.fields.pointRevoked')} />
-          )}
-          <PickupPointOptions points={activePoints} selectedId={pointField.value} onSelect={selectPoint} />
-          <FieldError message={pointState.error?.message} />
-          {listing && pointState.isDirty && (
-            <Notice tone="info" icon="information-outline" message={t('listingEditor.fields.pointChanged')} />
-          )}
-        </Section>
+        <FieldAnchor ref={pointField.ref}>
+          <Section title={t('listingEditor.fields.pickupPoint')}>
+            {!selectedPoint && (
+              <Notice tone="warning" icon="map-marker-off-outline" message={t('listingEditor.fields.pointRevoked')} />
+            )}
+            <PickupPointOptions points={activePoints} selectedId={pointField.value} onSelect={selectPoint} />
+            <FieldError message={pointState.error?.message} />
+            {listing && pointState.isDirty && (
+              <Notice tone="info" icon="information-outline" message={t('listingEditor.fields.pointChanged')} />
+            )}
+          </Section>
+        </FieldAnchor>
         <FormTextField
           control={control}
           name="description"
@@ -141,7 +143,7 @@ export function ListingForm(props: ListingFormProps): ReactElement {
             requiresConnection
           />
         )}
-      </ScreenBody>
+      </FormBody>
       <ListingFooter listing={listing} onSave={submit} />
     </>
   );

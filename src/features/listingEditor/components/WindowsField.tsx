@@ -2,16 +2,14 @@ import type { Listing } from '@porchplate/contract';
 import { useState, type ReactElement } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { FieldError } from '../../../components/FieldError';
-import { Column } from '../../../components/Layout';
+import { FieldAnchor } from '../../../components/FormBody';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup, Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useServices } from '../../../services/ServicesContext';
-import { SPACING } from '../../../theme';
 import type { ListingFormControl } from '../listingForm';
 import {
   changeTimeZone,
@@ -22,42 +20,9 @@ import {
   type WindowDraft,
 } from '../windowDraft';
 import { WindowForm } from './WindowForm';
+import { WindowRow } from './WindowRow';
 
 const COLLAPSED_WINDOW_COUNT = 5;
-
-interface WindowRowProps {
-  draft: WindowDraft;
-  timeZone: string;
-  error: string | undefined;
-  onPress(): void;
-}
-
-function WindowRow({ draft, timeZone, error, onPress }: WindowRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatWindow } = useFormatters();
-  const { portions, portionsTaken, repeatWeekCount } = draft;
-  const details = [
-    portionsTaken > 0
-      ? t('listingEditor.ordered', { taken: portionsTaken, portions })
-      : t('listingEditor.windows.portions', { count: portions }),
-    repeatWeekCount > 0 && t('listingEditor.windows.repeats', { count: repeatWeekCount }),
-  ];
-  return (
-    <>
-      <ListRow
-        icon={repeatWeekCount > 0 ? 'calendar-sync-outline' : 'clock-outline'}
-        label={formatWindow(draft, timeZone)}
-        description={details.filter(Boolean).join(' · ')}
-        onPress={onPress}
-      />
-      {error && (
-        <Column style={styles.rowError}>
-          <FieldError message={error} />
-        </Column>
-      )}
-    </>
-  );
-}
 
 interface WindowsFieldProps {
   control: ListingFormControl;
@@ -71,7 +36,7 @@ export function WindowsField({ control, timeZone, listing, otherListings }: Wind
   const { t } = useTranslation();
   const { clock } = useServices();
   const { formatWindow } = useFormatters();
-  const { value: drafts, onChange } = useController({ control, name: 'windows' }).field;
+  const { value: drafts, onChange, ref } = useController({ control, name: 'windows' }).field;
   const { errors } = useFormState({ control, name: 'windows' });
   // An index past the last draft adds a window.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
@@ -108,55 +73,59 @@ export function WindowsField({ control, timeZone, listing, otherListings }: Wind
   }
 
   return (
-    <Section
-      title={t('listingEditor.windows.title')}
-      description={t(drafts.length > 0 ? 'listingEditor.windows.description' : 'listingEditor.windows.none')}
-    >
-      <RowGroup>
-        {shownDrafts.map((draft, index) => (
-          <WindowRow
-            key={index}
-            draft={draft}
+    <FieldAnchor ref={ref}>
+      <Section
+        title={t('listingEditor.windows.title')}
+        description={t(drafts.length > 0 ? 'listingEditor.windows.description' : 'listingEditor.windows.none')}
+      >
+        <FieldError message={errors.windows?.message} />
+        <RowGroup>
+          {shownDrafts.map((draft, index) => (
+            <WindowRow
+              key={index}
+              draft={draft}
+              timeZone={timeZone}
+              error={errors.windows?.[index]?.message}
+              onPress={() => setEditedIndex(index)}
+            />
+          ))}
+          {shownDrafts.length < drafts.length && (
+            <ListRow
+              icon="chevron-down"
+              label={t('listingEditor.windows.showAll', { count: drafts.length })}
+              trailing={null}
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
+          <ListRow icon="plus" label={t('listingEditor.windows.add')} onPress={() => setEditedIndex(drafts.length)} />
+          {copyActions.length > 0 && (
+            <ListRow
+              icon="content-copy"
+              label={t('listingEditor.windows.copy')}
+              onPress={() => setIsCopySheetOpen(true)}
+            />
+          )}
+        </RowGroup>
+        <Sheet
+          isOpen={editedIndex !== null}
+          title={t('listingEditor.window.title')}
+          onClose={() => setEditedIndex(null)}
+        >
+          <WindowForm
+            draft={editedDraft ?? suggestWindow(drafts.at(-1) ?? listing?.windows.at(-1), timeZone, clock.now())}
+            otherWindows={otherDrafts}
             timeZone={timeZone}
-            error={errors.windows?.[index]?.message}
-            onPress={() => setEditedIndex(index)}
+            onSave={draft => setDrafts([...otherDrafts, draft])}
+            onRemove={editedDraft && (() => setDrafts(otherDrafts))}
           />
-        ))}
-        {shownDrafts.length < drafts.length && (
-          <ListRow
-            icon="chevron-down"
-            label={t('listingEditor.windows.showAll', { count: drafts.length })}
-            trailing={null}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-        <ListRow icon="plus" label={t('listingEditor.windows.add')} onPress={() => setEditedIndex(drafts.length)} />
-        {copyActions.length > 0 && (
-          <ListRow
-            icon="content-copy"
-            label={t('listingEditor.windows.copy')}
-            onPress={() => setIsCopySheetOpen(true)}
-          />
-        )}
-      </RowGroup>
-      <FieldError message={errors.windows?.message} />
-      <Sheet isOpen={editedIndex !== null} title={t('listingEditor.window.title')} onClose={() => setEditedIndex(null)}>
-        <WindowForm
-          draft={editedDraft ?? suggestWindow(drafts.at(-1) ?? listing?.windows.at(-1), timeZone, clock.now())}
-          otherWindows={otherDrafts}
-          timeZone={timeZone}
-          onSave={draft => setDrafts([...otherDrafts, draft])}
-          onRemove={editedDraft && (() => setDrafts(otherDrafts))}
+        </Sheet>
+        <ActionSheet
+          isOpen={isCopySheetOpen}
+          title={t('listingEditor.windows.copyTitle')}
+          actions={copyActions}
+          onClose={() => setIsCopySheetOpen(false)}
         />
-      </Sheet>
-      <ActionSheet
-        isOpen={isCopySheetOpen}
-        title={t('listingEditor.windows.copyTitle')}
-        actions={copyActions}
-        onClose={() => setIsCopySheetOpen(false)}
-      />
-    </Section>
+      </Section>
+    </FieldAnchor>
   );
 }
-
-const styles = StyleSheet.create({ rowError: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md } });

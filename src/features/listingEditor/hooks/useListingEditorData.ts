@@ -1,7 +1,7 @@
 import type { Listing, PickupPoint } from '@porchplate/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useGetListingQuery, useListOwnListingsInfiniteQuery } from '../../../api/listings';
-import { useAllPages } from '../../pickupPoints/hooks/useAllPages';
+import { useAllPages } from '../../../hooks/useAllPages';
 import { usePickupPoints } from '../../pickupPoints/hooks/usePickupPoints';
 
 export interface ListingEditorData {

@@ -17,7 +17,7 @@ const TEXT_FIELD_NAMES = [
   'maxQuantity',
 ] as const;
 
-/** Returns a function that puts the server's refusal at its field. A toast repeats it, as the field may be off screen. */
+/** Returns a function that puts the server's refusal at its field. A toast also shows it, as some have no field. */
 export function useShowSaveError(
   { setError, getValues, setValue }: UseFormReturn<ListingFormValues, unknown, ValidListing>,
   listing: Listing | undefined,
@@ -51,17 +51,17 @@ export function useShowSaveError(
     if (textFieldName) {
       setError(textFieldName, { message }, { shouldFocus: true });
     } else if (code === 'pickup_point_revoked' || fieldName === 'pickupPointId') {
-      setError('pickupPointId', { message });
+      setError('pickupPointId', { message }, { shouldFocus: true });
     } else if (code === 'has_open_orders') {
       restoreRemovedWindows();
       message = t('listingEditor.windows.hasOpenOrders');
-      setError('windows', { message });
+      setError('windows', { message }, { shouldFocus: true });
     } else if (fieldName === 'windows' && draft) {
       message = windowFieldName === 'startsAt' ? describeStartError(draft) : message;
       setError(`windows.${Number(windowIndex)}`, { message });
     } else if (fieldName === 'windows') {
       message = t('listingEditor.windows.tooMany', { count: LIMITS.maxUpcomingWindowCount });
-      setError('windows', { message });
+      setError('windows', { message }, { shouldFocus: true });
     }
     return message;
   }

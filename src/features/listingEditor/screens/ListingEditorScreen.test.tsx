@@ -14,7 +14,9 @@ const fillField = async (label, text) => userEvent.paste(await screen.findByLabe
 function renderEditor({ params = {}, listings = [], points = [buildPickupPoint()], services = {} } = {}) {
   mockServer.onGet('/pickup-points').reply(200, buildPage(points));
   mockServer.onGet('/me/listings').reply(200, buildPage(listings));
-  mockServer.onGet('/listings/listing-1').reply(200, listings[0]);
+  mockServer
+    .onGet('/listings/listing-1')
+    .reply(200, listings[0] ?? buildListing({ windows: [buildWindow(DEFAULT_TIMES)] }));
   mockServer.onPost('/listings').reply(201, buildListing({ windows: [buildWindow(DEFAULT_TIMES)] }));
   mockServer.onPatch('/listings/listing-1').reply(200, buildListing({ windows: [buildWindow(DEFAULT_TIMES)] }));
   mockServer.onPost(/repeat$/).reply(201, buildListing());
@@ -78,6 +80,15 @@ describe('a new dish', () => {
 
     expect(await screen.findByText(/“1,234” could mean thousands or decimals/)).toBeOnTheScreen();
     expect(screen.getByText('Please fill this in.')).toBeOnTheScreen();
+  });
+
+  it('refuses a currency that ISO 4217 does not list', async () => {
+    await renderFilledEditor();
+    await fillField('Currency', 'UDS');
+
+    await pressButton('Publish');
+
+    expect(await screen.findByRole('alert', { name: /^Unknown currency/ })).toBeOnTheScreen();
   });
 
   it('declares no allergens', async () => {
@@ -210,6 +221,19 @@ describe('a stored dish', () => {
     await screen.findByText('Dish saved');
     const [{ windows, published }] = listRequestBodies('patch', '/listings/listing-1');
     expect([windows, published]).toEqual([[{ id: 'window-1', ...STORED_TIMES, portions: 10 }], undefined]);
+  });
+
+  it('keeps a window that another device added while the editor was open', async () => {
+    renderStoredListing();
+    await fillField('Dish name', 'Lasagne verde');
+    const storedWindows = [buildWindow(), buildWindow({ id: 'window-2', ...DEFAULT_TIMES })];
+    mockServer.onGet('/listings/listing-1').reply(200, buildListing({ windows: storedWindows }));
+
+    await pressButton('Save');
+
+    await screen.findByText('Dish saved');
+    const [{ windows }] = listRequestBodies('patch', '/listings/listing-1');
+    expect(windows).toMatchObject([{ id: 'window-1' }, { id: 'window-2' }]);
   });
 
   it('keeps typed text when the dish is refetched', async () => {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListOwnListingsInfiniteQuery } from '../../../api/listings';
+import { listPageItems } from '../../../api/pages';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -54,7 +55,7 @@ export function OwnListingListScreen(): ReactElement {
   const navigation = useNavigation();
   const listings = useListOwnListingsInfiniteQuery();
   const [menuListing, setMenuListing] = useState<Listing>();
-  const hasListings = Boolean(listings.currentData?.pages[0]?.items.length);
+  const hasListings = listPageItems(listings.currentData).length > 0;
   const addAction = { label: t('listingEditor.add'), onPress: () => navigation.navigate('ListingEditor', {}) };
 
   return (

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { Column } from '../../../components/Layout';
+import { OfflineNote } from '../../../components/OfflineNote';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { FormTextField } from '../../../components/TextField';
@@ -31,12 +32,15 @@ export function RejectionSheet({ chef, isOpen, onSubmit, onClose }: RejectionShe
   const suggestions = SUGGESTION_KEYS.map(key => t(`moderation.verifications.rejection.suggestions.${key}`));
 
   const footer = (
-    <Button
-      variant="danger"
-      label={t('moderation.verifications.rejection.confirm')}
-      onPress={form.handleSubmit(onSubmit)}
-      requiresConnection
-    />
+    <>
+      <OfflineNote />
+      <Button
+        variant="danger"
+        label={t('moderation.verifications.rejection.confirm')}
+        onPress={form.handleSubmit(onSubmit)}
+        requiresConnection
+      />
+    </>
   );
 
   return (

@@ -8,6 +8,7 @@ import { useResolveReportMutation } from '../../../api/moderation';
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/FieldError';
 import { ListRow } from '../../../components/ListRow';
+import { OfflineNote } from '../../../components/OfflineNote';
 import { Sheet } from '../../../components/Sheet';
 import { FormTextField } from '../../../components/TextField';
 import { useErrorToast } from '../../../hooks/useErrorMessage';
@@ -51,6 +52,7 @@ export function ResolutionSheet({ report, isOpen, onResolved, onClose }: Resolut
   const footer = (
     <>
       <FieldError message={fieldState.error && t('moderation.review.resolutionRequired')} />
+      <OfflineNote />
       <Button
         variant={selection.value && selection.value !== 'dismiss' ? 'danger' : 'primary'}
         label={

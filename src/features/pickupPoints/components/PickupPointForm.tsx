@@ -1,17 +1,18 @@
 import { createPickupPointRequestSchema, precisionModeSchema, type PickupPoint } from '@porchplate/contract';
 import { useNavigation } from '@react-navigation/native';
+import { nanoid } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
 import { useRef, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
 import { useCreatePickupPointMutation, useUpdatePickupPointMutation } from '../../../api/pickupPoints';
 import { toRequestError } from '../../../api/requestError';
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../components/Confirm';
+import { FieldAnchor, FormBody, type FieldAnchorHandle } from '../../../components/FormBody';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
-import { ScreenBody, ScreenFooter } from '../../../components/Screen';
+import { ScreenFooter } from '../../../components/Screen';
 import { RowGroup, Section } from '../../../components/Section';
 import { FormTextField } from '../../../components/TextField';
 import { useToast } from '../../../components/Toast';
@@ -44,7 +45,9 @@ export function PickupPointForm({ point }: { point?: PickupPoint }): ReactElemen
   const showError = useErrorToast();
   const [createPoint] = useCreatePickupPointMutation();
   const [updatePoint] = useUpdatePickupPointMutation();
-  const scrollView = useRef<ScrollView>(null);
+  // One key for the life of the form, so that a retry after a lost response creates one point.
+  const [idempotencyKey] = useState(nanoid);
+  const pinAnchor = useRef<FieldAnchorHandle>(null);
   const picker = usePinPicker(point);
   const { control, handleSubmit, setError, setFocus, formState } = useSchemaForm(detailsSchema, {
     label: point?.label ?? '',
@@ -76,14 +79,16 @@ export function PickupPointForm({ point }: { point?: PickupPoint }): ReactElemen
 
   const submit = handleSubmit(async details => {
     if (!confirmedPin) {
-      scrollView.current?.scrollTo({ y: 0 });
+      pinAnchor.current?.focus();
       return;
     }
     if (moveEffects && !(await confirmMove())) {
       return;
     }
     const request = { ...details, ...confirmedPin };
-    const { error } = await (point ? updatePoint({ ...request, pickupPointId: point.id }) : createPoint(request));
+    const { error } = await (point
+      ? updatePoint({ ...request, pickupPointId: point.id })
+      : createPoint({ ...request, idempotencyKey }));
     const { field } = toRequestError(error);
     if (!error) {
       closeEditor(t('pickupPoints.editor.saved'));
@@ -103,9 +108,11 @@ export function PickupPointForm({ point }: { point?: PickupPoint }): ReactElemen
 
   return (
     <>
-      <ScreenBody ref={scrollView}>
+      <FormBody>
         {isVerificationFirst && verificationSection}
-        <PinField picker={picker} error={formState.isSubmitted && !confirmedPin ? pinError : undefined} />
+        <FieldAnchor ref={pinAnchor}>
+          <PinField picker={picker} error={formState.isSubmitted && !confirmedPin ? pinError : undefined} />
+        </FieldAnchor>
         {point && picker.isPinChanged && (
           <Notice
             tone={moveEffects ? 'warning' : 'info'}
@@ -151,7 +158,7 @@ export function PickupPointForm({ point }: { point?: PickupPoint }): ReactElemen
         </Section>
         {!isVerificationFirst && verificationSection}
         {point && <RevokeButton point={point} onRevoked={handleRevoked} />}
-      </ScreenBody>
+      </FormBody>
       <ScreenFooter>
         <Button label={t('pickupPoints.editor.save')} onPress={submit} requiresConnection />
       </ScreenFooter>

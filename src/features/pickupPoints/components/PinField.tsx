@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FieldError } from '../../../components/FieldError';
+import { GeocodeSearch } from '../../../components/GeocodeSearch';
 import { Illustration } from '../../../components/Illustration';
 import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
@@ -12,7 +13,6 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import type { MapMarker } from '../../../services/mapTypes';
 import { useServices } from '../../../services/ServicesContext';
 import { createStyles, SPACING } from '../../../theme';
-import { GeocodeSearch } from '../../discover/components/GeocodeSearch';
 import type { PinPicker } from '../hooks/usePinPicker';
 
 const MAP_HEIGHT = 230;
@@ -95,6 +95,7 @@ export function PinField({ picker, error }: { picker: PinPicker; error: string |
           action={locationError === 'locationDenied' ? settingsAction : undefined}
         />
       )}
+      <FieldError message={error} />
       <Card isPadded={false}>
         <PinMap picker={picker} />
         <Column gap="sm" style={styles.controls}>
@@ -125,7 +126,6 @@ export function PinField({ picker, error }: { picker: PinPicker; error: string |
               onPress={picker.locateDevice}
             />
           )}
-          <FieldError message={error} />
         </Column>
       </Card>
     </Column>

@@ -8,15 +8,16 @@ import { Card } from '../../../components/Card';
 import { FieldError } from '../../../components/FieldError';
 import { Column, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
+import { OfflineNote } from '../../../components/OfflineNote';
 import { Photo } from '../../../components/Photo';
+import { RequiredPhotoActions, RequiredPhotoField } from '../../../components/RequiredPhotoField';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/Toast';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { useRequiredPhoto } from '../../../hooks/useRequiredPhoto';
 import { RADIUS } from '../../../theme';
-import { RequiredPhotoActions, RequiredPhotoField } from '../../handoff/components/RequiredPhotoField';
-import { useRequiredPhoto } from '../../handoff/hooks/useRequiredPhoto';
 import { VerificationTag } from './VerificationTag';
 
 function VerificationForm({ pickupPointId, onDone }: { pickupPointId: string; onDone(): void }): ReactElement {
@@ -45,6 +46,7 @@ function VerificationForm({ pickupPointId, onDone }: { pickupPointId: string; on
         accessibilityLabel={t('pickupPoints.verification.photo')}
       />
       <FieldError message={errorMessage} />
+      <OfflineNote />
       <RequiredPhotoActions photo={photo} submitLabel={t('pickupPoints.verification.send')} onSubmit={sendRequest} />
     </>
   );

@@ -1,6 +1,6 @@
 import type { PickupPoint } from '@porchplate/contract';
 import { useListPickupPointsInfiniteQuery } from '../../../api/pickupPoints';
-import { useAllPages } from './useAllPages';
+import { useAllPages } from '../../../hooks/useAllPages';
 
 interface PickupPointsQuery {
   /** Oldest first, revoked ones included. */

@@ -37,6 +37,18 @@ async function saveNewPoint() {
 }
 
 describe('a new point', () => {
+  it('repeats its Idempotency-Key when a failed save is retried', async () => {
+    mockServer.onPost('/pickup-points').networkErrorOnce();
+    await renderNewPoint();
+    await pressButton('Use my current location');
+    await pressButton('Save pickup point');
+
+    await saveNewPoint();
+
+    const [firstKey, secondKey] = mockServer.history.post.map(request => request.headers['Idempotency-Key']);
+    expect([typeof firstKey, secondKey]).toEqual(['string', firstKey]);
+  });
+
   it('saves a tapped pin, hidden until acceptance by default', async () => {
     await renderNewPoint();
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listPageItems } from '../../../api/pages';
 import { useListPickupPointsInfiniteQuery } from '../../../api/pickupPoints';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -29,7 +30,7 @@ export function PickupPointListScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const points = useListPickupPointsInfiniteQuery();
-  const hasPoints = Boolean(points.currentData?.pages[0]?.items.length);
+  const hasPoints = listPageItems(points.currentData).length > 0;
   const addAction = { label: t('pickupPoints.add'), onPress: () => navigation.navigate('PickupPointEditor', {}) };
 
   return (

@@ -4,13 +4,14 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { FieldError } from '../../../components/FieldError';
+import { FieldAnchor } from '../../../components/FormBody';
 import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { RowGroup } from '../../../components/Section';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
 import { FormTextField } from '../../../components/TextField';
-import type { ProfileForm } from '../useProfileForm';
+import type { ProfileForm } from '../hooks/useProfileForm';
 import { AvatarField } from './AvatarField';
 
 function ChefFields({ control }: Pick<ProfileForm, 'control'>): ReactElement {
@@ -57,15 +58,17 @@ export function ProfileFields({ form, wasChef }: { form: ProfileForm; wasChef: b
         autoCapitalize="words"
         enterKeyHint="done"
       />
-      <RowGroup>
-        <SwitchRow
-          icon="chef-hat"
-          label={t('profile.form.isChef')}
-          description={t('profile.form.isChefDescription')}
-          isOn={isChef.value}
-          onChange={isChef.onChange}
-        />
-      </RowGroup>
+      <FieldAnchor ref={isChef.ref}>
+        <RowGroup>
+          <SwitchRow
+            icon="chef-hat"
+            label={t('profile.form.isChef')}
+            description={t('profile.form.isChefDescription')}
+            isOn={isChef.value}
+            onChange={isChef.onChange}
+          />
+        </RowGroup>
+      </FieldAnchor>
       <FieldError message={isChefState.error?.message} />
       {wasChef && !isChef.value && !isChefState.error && (
         <Notice tone="warning" icon="eye-off-outline" message={t('profile.form.stopCookingWarning')} />

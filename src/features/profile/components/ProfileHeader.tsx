@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListOrdersInfiniteQuery } from '../../../api/orders';
+import { listPageItems } from '../../../api/pages';
 import { Avatar } from '../../../components/Avatar';
 import { GradientHeader } from '../../../components/GradientHeader';
 import { Column, Row } from '../../../components/Layout';
@@ -31,7 +32,7 @@ export function ProfileHeader(): ReactElement {
   const { formatNumber } = useFormatters();
   const user = useCurrentUser();
   const { currentData, hasNextPage } = useListOrdersInfiniteQuery({ role: useMode(), state: 'active' });
-  const orderCount = currentData?.pages.flatMap(page => page.items).length;
+  const orderCount = currentData && listPageItems(currentData).length;
 
   return (
     <GradientHeader>

@@ -2,7 +2,8 @@ import type { User } from '@porchplate/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { Screen, ScreenBody, ScreenFooter } from '../../../components/Screen';
+import { FormBody } from '../../../components/FormBody';
+import { Screen, ScreenFooter } from '../../../components/Screen';
 import { StackHeader } from '../../../components/ScreenHeader';
 import { useToast } from '../../../components/Toast';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
@@ -10,7 +11,7 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useSwitchMode } from '../../../hooks/useMode';
 import type { ScreenProps } from '../../../navigation/types';
 import { ProfileFields } from '../components/ProfileFields';
-import { useProfileForm } from '../useProfileForm';
+import { useProfileForm } from '../hooks/useProfileForm';
 
 export function EditProfileScreen({ navigation, route }: ScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation();
@@ -32,9 +33,9 @@ export function EditProfileScreen({ navigation, route }: ScreenProps<'EditProfil
 
   return (
     <Screen header={<StackHeader title={t('profile.edit.title')} />}>
-      <ScreenBody>
+      <FormBody>
         <ProfileFields form={form} wasChef={user.isChef} />
-      </ScreenBody>
+      </FormBody>
       <ScreenFooter>
         <Button label={t('common.save')} onPress={() => form.submit(closeScreen)} requiresConnection />
       </ScreenFooter>

@@ -8,7 +8,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Screen, ScreenBody } from '../../../components/Screen';
 import { RowGroup } from '../../../components/Section';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { useSignOut } from '../../auth/useSignOut';
+import { useSignOut } from '../../../hooks/useSignOut';
 import { ModeSwitch } from '../components/ModeSwitch';
 import { ProfileHeader } from '../components/ProfileHeader';
 

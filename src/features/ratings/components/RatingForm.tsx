@@ -8,9 +8,10 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { DishPhoto } from '../../../components/DishPhoto';
 import { FieldError } from '../../../components/FieldError';
+import { FieldAnchor, FormBody } from '../../../components/FormBody';
 import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
-import { ScreenBody, ScreenFooter } from '../../../components/Screen';
+import { ScreenFooter } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { FormTextField } from '../../../components/TextField';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -40,22 +41,24 @@ export function RatingForm({ order, onSubmit }: RatingFormProps): ReactElement {
 
   return (
     <>
-      <ScreenBody>
-        <Card isPadded={false}>
-          <DishPhoto name={order.listingName} photoUrl={order.photoUrl} size="card" height={photoHeight} />
-          <Column align="center" gap="sm" style={styles.question}>
-            <Column>
-              <Text variant="title" role="heading" align="center">
-                {order.listingName}
-              </Text>
-              <Text variant="detail" color="textMuted" align="center">
-                {t('ratings.source', { name, day: formatDay(order.startsAt, order.timeZone) })}
-              </Text>
+      <FormBody>
+        <FieldAnchor ref={stars.ref}>
+          <Card isPadded={false}>
+            <DishPhoto name={order.listingName} photoUrl={order.photoUrl} size="card" height={photoHeight} />
+            <Column align="center" gap="sm" style={styles.question}>
+              <Column>
+                <Text variant="title" role="heading" align="center">
+                  {order.listingName}
+                </Text>
+                <Text variant="detail" color="textMuted" align="center">
+                  {t('ratings.source', { name, day: formatDay(order.startsAt, order.timeZone) })}
+                </Text>
+              </Column>
+              <StarPicker stars={stars.value} onChange={stars.onChange} />
+              <FieldError message={fieldState.error && t('ratings.starsRequired')} />
             </Column>
-            <StarPicker stars={stars.value} onChange={stars.onChange} />
-            <FieldError message={fieldState.error && t('ratings.starsRequired')} />
-          </Column>
-        </Card>
+          </Card>
+        </FieldAnchor>
         <FormTextField
           control={form.control}
           name="comment"
@@ -76,7 +79,7 @@ export function RatingForm({ order, onSubmit }: RatingFormProps): ReactElement {
             }}
           />
         )}
-      </ScreenBody>
+      </FormBody>
       <ScreenFooter>
         <Button label={t('ratings.submit')} onPress={form.handleSubmit(onSubmit)} requiresConnection />
       </ScreenFooter>

@@ -12,7 +12,7 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useUserName } from '../../../hooks/useUserName';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { SPACING } from '../../../theme';
-import type { OpenOrdersQuery } from '../useOpenOrders';
+import type { OpenOrdersQuery } from '../hooks/useOpenOrders';
 
 function OpenOrderRow({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListBlockedUsersInfiniteQuery } from '../../../api/blocks';
+import { listPageItems } from '../../../api/pages';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
@@ -12,7 +13,7 @@ import { BlockedUserCard } from '../components/BlockedUserCard';
 export function BlockedUsersScreen({ navigation }: ScreenProps<'BlockedUsers'>): ReactElement {
   const { t } = useTranslation();
   const blockedUsers = useListBlockedUsersInfiniteQuery();
-  const hasBlockedUsers = Boolean(blockedUsers.currentData?.pages[0]?.items.length);
+  const hasBlockedUsers = listPageItems(blockedUsers.currentData).length > 0;
 
   const explanation = (
     <Text variant="detail" color="textMuted">

@@ -9,8 +9,8 @@ import { RowGroup, Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { OpenOrderList } from '../components/OpenOrderList';
-import { useAccountDeletion } from '../useAccountDeletion';
-import { useOpenOrders } from '../useOpenOrders';
+import { useAccountDeletion } from '../hooks/useAccountDeletion';
+import { useOpenOrders } from '../hooks/useOpenOrders';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();

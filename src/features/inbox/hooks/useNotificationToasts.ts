@@ -2,10 +2,10 @@ import type { NotificationTarget } from '@porchplate/contract';
 import { NavigationContainerRefContext, type Route } from '@react-navigation/native';
 import { addListener } from '@reduxjs/toolkit';
 import { useContext, useEffect } from 'react';
-import { notificationsApi } from '../../api/notifications';
-import { serverEventReceived } from '../../api/serverEventAction';
-import { useToast } from '../../components/Toast';
-import { useAppDispatch } from '../../store/hooks';
+import { notificationsApi } from '../../../api/notifications';
+import { serverEventReceived } from '../../../api/serverEventAction';
+import { useToast } from '../../../components/Toast';
+import { useAppDispatch } from '../../../store/hooks';
 import { useOpenNotification } from './useOpenNotification';
 
 function isChatOpen(route: Route<string> | undefined, target: NotificationTarget): boolean {

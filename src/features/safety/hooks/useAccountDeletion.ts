@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useDeleteAccountMutation } from '../../api/users';
-import { useConfirm } from '../../components/Confirm';
-import { useErrorToast } from '../../hooks/useErrorMessage';
+import { useDeleteAccountMutation } from '../../../api/users';
+import { useConfirm } from '../../../components/Confirm';
+import { useErrorToast } from '../../../hooks/useErrorMessage';
 
 /** Returns a function that asks once and then deletes the account, which ends the session. */
 export function useAccountDeletion(openOrderCount: number): () => Promise<void> {

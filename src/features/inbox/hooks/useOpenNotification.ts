@@ -1,7 +1,7 @@
 import type { Notification, NotificationTarget } from '@porchplate/contract';
 import { StackActions, useNavigation, type NavigationAction } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useMarkNotificationReadMutation } from '../../api/notifications';
+import { useMarkNotificationReadMutation } from '../../../api/notifications';
 
 function getNavigationAction({ type, id }: NotificationTarget): NavigationAction {
   switch (type) {

@@ -1,11 +1,11 @@
 import { saveProfileRequestSchema, type SaveProfileRequest, type User } from '@porchplate/contract';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { toRequestError } from '../../api/requestError';
-import { useSaveProfileMutation } from '../../api/users';
-import { useErrorToast } from '../../hooks/useErrorMessage';
-import { usePhotoDraft, type PhotoDraft } from '../../hooks/usePhotoDraft';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { toRequestError } from '../../../api/requestError';
+import { useSaveProfileMutation } from '../../../api/users';
+import { useErrorToast } from '../../../hooks/useErrorMessage';
+import { usePhotoDraft, type PhotoDraft } from '../../../hooks/usePhotoDraft';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
 
 export interface ProfileForm {
   control: Control<SaveProfileRequest, unknown, SaveProfileRequest>;
@@ -31,7 +31,7 @@ export function useProfileForm(savedUser?: User, isChefByDefault = savedUser?.is
 
   function showSaveError(error: unknown): void {
     if (toRequestError(error).code === 'has_open_orders') {
-      setError('isChef', { message: t('profile.form.hasOpenOrders') });
+      setError('isChef', { message: t('profile.form.hasOpenOrders') }, { shouldFocus: true });
     } else {
       showError(error);
     }

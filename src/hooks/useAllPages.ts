@@ -1,8 +1,9 @@
 import { useEffect, useMemo } from 'react';
-import type { PagedQuery } from '../../../components/PagedList';
+import { listPageItems } from '../api/pages';
+import type { PagedQuery } from '../components/PagedList';
 
 /** Fetches the remaining pages of a short list, for a choice that must offer every item. */
-export function useAllPages<Item>(query: PagedQuery<Item>): Item[] | undefined {
+export function useAllPages<Item extends { id: string }>(query: PagedQuery<Item>): Item[] | undefined {
   const { currentData, error, hasNextPage, isFetching, fetchNextPage } = query;
 
   useEffect(() => {
@@ -11,5 +12,5 @@ export function useAllPages<Item>(query: PagedQuery<Item>): Item[] | undefined {
     }
   }, [hasNextPage, isFetching, error, fetchNextPage]);
 
-  return useMemo(() => currentData?.pages.flatMap(page => page.items), [currentData]);
+  return useMemo(() => currentData && listPageItems(currentData), [currentData]);
 }

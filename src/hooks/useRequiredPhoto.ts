@@ -1,7 +1,7 @@
 import type { PhotoPurpose } from '@porchplate/contract';
-import { usePhotoDraft } from '../../../hooks/usePhotoDraft';
-import { usePhotoPicker } from '../../../hooks/usePhotoPicker';
-import type { PhotoSource } from '../../../services/types';
+import type { PhotoSource } from '../services/types';
+import { usePhotoDraft } from './usePhotoDraft';
+import { usePhotoPicker } from './usePhotoPicker';
 
 export interface RequiredPhoto {
   previewUrl: string | null;

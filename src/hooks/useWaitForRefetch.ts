@@ -1,5 +1,5 @@
-import { api } from '../../../api/api';
-import { useAppDispatch } from '../../../store/hooks';
+import { api } from '../api/api';
+import { useAppDispatch } from '../store/hooks';
 
 /** Returns a function that waits for the refetches of a write, so that its button stays busy until the screen is current. */
 export function useWaitForRefetch(): () => Promise<void> {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
-import { CameraDeniedNotice } from '../../../components/CameraDeniedNotice';
-import { Illustration } from '../../../components/Illustration';
-import { Column } from '../../../components/Layout';
-import { Photo } from '../../../components/Photo';
-import { Text } from '../../../components/Text';
-import { createStyles, RADIUS, SPACING } from '../../../theme';
 import type { RequiredPhoto } from '../hooks/useRequiredPhoto';
+import { createStyles, RADIUS, SPACING } from '../theme';
+import { Button } from './Button';
+import { CameraDeniedNotice } from './CameraDeniedNotice';
+import { Illustration } from './Illustration';
+import { Column } from './Layout';
+import { Photo } from './Photo';
+import { Text } from './Text';
 
 interface RequiredPhotoFieldProps {
   photo: RequiredPhoto;

@@ -1,6 +1,6 @@
 import { OPEN_ORDER_STATUSES, type Order } from '@porchplate/contract';
-import { useListOrdersInfiniteQuery } from '../../api/orders';
-import { useAllPages } from '../pickupPoints/hooks/useAllPages';
+import { useListOrdersInfiniteQuery } from '../../../api/orders';
+import { useAllPages } from '../../../hooks/useAllPages';
 
 export interface OpenOrdersQuery {
   /** Undefined until both roles have loaded. */

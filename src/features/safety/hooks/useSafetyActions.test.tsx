@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { Button } from '../../components/Button';
-import { buildChefUser, buildUserSummary } from '../../testing/factories';
-import { mockServer } from '../../testing/mockServer';
-import { renderScreen } from '../../testing/renderScreen';
+import { Button } from '../../../components/Button';
+import { buildChefUser, buildUserSummary } from '../../../testing/factories';
+import { mockServer } from '../../../testing/mockServer';
+import { renderScreen } from '../../../testing/renderScreen';
 import { useSafetyActions } from './useSafetyActions';
 
 /** route.params holds the fields of the listing's chef. */

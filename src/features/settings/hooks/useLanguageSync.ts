@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useUpdateSettingsMutation } from '../../api/users';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { useLanguage } from '../../i18n/useLanguage';
+import { useUpdateSettingsMutation } from '../../../api/users';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useLanguage } from '../../../i18n/useLanguage';
 
 /** Tells the server the app's language, in which it writes notifications, mail and directions. */
 export function useLanguageSync(): void {
