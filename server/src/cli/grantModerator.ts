@@ -3,7 +3,7 @@ import { emailSchema } from '@porchplate/contract';
 import { pino } from 'pino';
 import { exitWithError, readDatabaseUrl, verifySetting } from '../config';
 import { createDatabase, createPool } from '../infrastructure/database';
-import { setModeratorRole } from '../modules/moderation/role';
+import { setModeratorRole } from '../modules/auth/repository';
 
 const USAGE = 'usage: grantModerator <e-mail address> [--withdraw]';
 

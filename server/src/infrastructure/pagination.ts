@@ -7,7 +7,6 @@ const SEPARATOR = '|';
 
 /** The sort key of a list that is ordered by a time and then by id. */
 export const timeCursorSchema = z.tuple([z.iso.datetime().transform(text => new Date(text)), idSchema]);
-export type TimeCursor = z.infer<typeof timeCursorSchema>;
 
 /** The sort key of a list that is ordered by a bigint sequence number. */
 export const sequenceCursorSchema = z.tuple([z.string().regex(/^\d{1,18}$/)]);

@@ -67,7 +67,7 @@ describe('a failed import', () => {
     expect((await requestRoute()).status).toBe(200);
   });
 
-  it('leaves no build behind', async () => {
+  it('leaves no build directory', async () => {
     await failGermanImport();
 
     expect(await readdir(path.join(regionDirectory, 'builds'))).toHaveLength(1);

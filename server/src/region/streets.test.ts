@@ -21,7 +21,7 @@ describe('streets', () => {
     expect(streets.map(street => street.name)).toEqual(['Oak Street']);
   });
 
-  it('keeps namesakes in different villages apart', () => {
+  it('separates streets of one name in different villages', () => {
     expect(groupAddresses([buildAddress(), buildAddress({ lat: 44.1 })])).toHaveLength(2);
   });
 });

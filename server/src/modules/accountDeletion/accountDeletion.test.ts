@@ -123,7 +123,7 @@ describe('DELETE /me', () => {
   it.each([
     ["Sam's pie", "…'s pie"],
     ['Samosas', 'Samosas'],
-  ])('turns the dish name "%s" of the chef Sam into "%s"', async (name, expectedName) => {
+  ])('turns the listing name "%s" of the chef Sam into "%s"', async (name, expectedName) => {
     const options = { chefFields: { displayName: 'Sam' }, listingFields: { name } };
     const { chef, customer, order } = await createOrderInStatus('requested', options);
 
@@ -175,7 +175,7 @@ describe.each([
     ]);
   });
 
-  it('is told of the cancellation', async () => {
+  it('is notified of the cancellation', async () => {
     const scenario = await createOrderInStatus('accepted');
 
     await getBody(scenario[deletedRole].delete('/me'));

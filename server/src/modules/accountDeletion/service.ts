@@ -1,10 +1,11 @@
 import type { RequestContext } from '../../context';
 import type { Database } from '../../infrastructure/database';
 import { endAllSessions } from '../auth/service';
-import { unpublishChefListings } from '../listings/unpublish';
+import { unpublishChefListings } from '../listings/repository';
 import { cancelOpenOrders } from '../orders/openOrders';
-import { lockOrders, lockUsers, matchParty } from '../orders/repository';
+import { lockOrders, matchParty } from '../orders/repository';
 import { reviseOrders } from '../orders/revision';
+import { lockUsers } from '../users/locks';
 import { findProfile } from '../users/repository';
 import {
   anonymizeOrders,
@@ -14,7 +15,7 @@ import {
   deleteChats,
   deleteOwnRows,
   lockAllPickupPoints,
-} from './erasure';
+} from './repository';
 
 /** Takes the locks in the shared order: pickup points, listings, the user, orders. */
 async function closeOrders(transaction: Database, userId: string, now: Date): Promise<void> {

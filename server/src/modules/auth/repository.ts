@@ -1,5 +1,5 @@
 import type { Language } from '@porchplate/contract';
-import { sql } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Caller } from '../../context';
 import type { Database } from '../../infrastructure/database';
 
@@ -52,6 +52,25 @@ export function upsertAccount(
     .onConflict(conflict => conflict.column('email').doUpdateSet({ email: account.email, language: account.language }))
     .returning(['id', 'suspendedAt'])
     .executeTakeFirstOrThrow();
+}
+
+/** Returns false when no account has the address. */
+export async function setModeratorRole(database: Database, email: string, isModerator: boolean): Promise<boolean> {
+  const { numUpdatedRows } = await database
+    .updateTable('accounts')
+    .set({ isModerator })
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return numUpdatedRows > 0n;
+}
+
+export async function markAccountSuspended(transaction: Database, accountId: string, now: Date): Promise<void> {
+  await transaction.updateTable('accounts').set({ suspendedAt: now }).where('id', '=', accountId).execute();
+}
+
+/** A subquery: whether the user's account exists and is not suspended. */
+export function selectIsAccountActive(userId: string | Expression<string>): RawBuilder<boolean> {
+  return sql`exists (select from accounts where accounts.id = ${userId} and accounts.suspended_at is null)`;
 }
 
 export async function insertSession(

@@ -26,7 +26,7 @@ describe.each([
     expect(statusChanges.at(-1)).toMatchObject({ status: 'cancelled', actor: 'system', reason: 'party_unavailable' });
   });
 
-  it("hides the chef's dishes", async () => {
+  it("hides the chef's listings", async () => {
     const scenario = await createOrderInStatus('requested');
 
     await blockUser(scenario[blocker], scenario[blocked]);
@@ -42,7 +42,7 @@ describe.each([
     expect(await listItems(scenario.customer, '/shares')).toEqual([]);
   });
 
-  it('ends a follow for good', async () => {
+  it('deletes a follow, which an unblock does not restore', async () => {
     const scenario = { chef: await createChef(), customer: await createCustomer() };
     await getBody(scenario.customer.put(`/follows/${scenario.chef.id}`));
     await blockUser(scenario[blocker], scenario[blocked]);
@@ -80,7 +80,7 @@ describe('PUT /blocks/:id', () => {
 });
 
 describe('DELETE /blocks/:id', () => {
-  it('shows the dishes again', async () => {
+  it('shows the listings again', async () => {
     const [customer, { chef }] = await Promise.all([createCustomer(), createPublishedListing()]);
     await blockUser(customer, chef);
 
@@ -89,7 +89,7 @@ describe('DELETE /blocks/:id', () => {
     expect(await listDiscoverNames(customer)).toEqual(['Lasagne']);
   });
 
-  it("does not lift the other user's block", async () => {
+  it("does not remove the other user's block", async () => {
     const [customer, { chef }] = await Promise.all([createCustomer(), createPublishedListing()]);
     await blockUser(chef, customer);
 

@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database';
-import type { TimeCursor } from '../../infrastructure/pagination';
+import { listPageRows, type PageRequest } from '../../infrastructure/pagination';
 import { selectUserSummary, type UserSummaryRow } from '../users/summary';
 
 export async function insertBlock(database: Database, blockerId: string, blockedId: string, now: Date): Promise<void> {
@@ -19,16 +18,11 @@ export async function deleteBlock(database: Database, blockerId: string, blocked
 export function listBlocks(
   database: Database,
   blockerId: string,
-  cursor: TimeCursor | undefined,
-  rowCount: number,
+  page: PageRequest,
 ): Promise<{ user: UserSummaryRow; createdAt: Date }[]> {
-  return database
+  const query = database
     .selectFrom('blocks')
     .select([selectUserSummary('blocks.blockedId').as('user'), 'createdAt'])
-    .where('blockerId', '=', blockerId)
-    .where(sql<boolean>`${cursor ? sql`(created_at, blocked_id) < (${sql.join(cursor)})` : true}`)
-    .orderBy('createdAt', 'desc')
-    .orderBy('blockedId', 'desc')
-    .limit(rowCount)
-    .execute();
+    .where('blockerId', '=', blockerId);
+  return listPageRows(query, ['createdAt', 'blockedId'], 'desc', page);
 }

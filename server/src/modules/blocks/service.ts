@@ -1,7 +1,7 @@
 import type { Page, PageQuery, UserSummary } from '@porchplate/contract';
 import type { RequestContext } from '../../context';
 import { createNotFoundError, createValidationError } from '../../infrastructure/apiError';
-import { createPage, decodeCursor, timeCursorSchema } from '../../infrastructure/pagination';
+import { createPage, parsePageQuery, timeCursorSchema } from '../../infrastructure/pagination';
 import { deleteFollow } from '../chefs/repository';
 import { cancelOpenOrders } from '../orders/openOrders';
 import { findProfile } from '../users/repository';
@@ -9,8 +9,8 @@ import { toUserSummary } from '../users/summary';
 import { deleteBlock, insertBlock, listBlocks } from './repository';
 
 export async function listBlockedUsers(context: RequestContext, query: PageQuery): Promise<Page<UserSummary>> {
-  const cursor = decodeCursor(query.cursor, timeCursorSchema);
-  const rows = await listBlocks(context.database, context.userId, cursor, query.limit + 1);
+  const page = parsePageQuery(query, timeCursorSchema);
+  const rows = await listBlocks(context.database, context.userId, page);
   return createPage(
     rows,
     query.limit,

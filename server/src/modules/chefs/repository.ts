@@ -1,4 +1,4 @@
-import type { PaymentMethod, Rating } from '@porchplate/contract';
+import type { PaymentMethod } from '@porchplate/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database';
 import { listPageRows, type PageRequest } from '../../infrastructure/pagination';
@@ -7,8 +7,6 @@ import { selectIsBlocked } from '../blocks/blockCheck';
 import { selectIsCurrentListing } from '../listings/repository';
 import { selectHasVerifiedPoint, type UserSummaryRow } from '../users/summary';
 import { selectIsChefAvailable } from './availability';
-
-const RECENT_RATING_COUNT = 10;
 
 interface ChefRow extends UserSummaryRow {
   bio: string;
@@ -62,23 +60,6 @@ export function listFollowedChefs(
     .select(['follows.createdAt as followedAt', currentListingCount.as('currentListingCount')])
     .where('followerId', '=', followerId);
   return listPageRows(query, ['follows.createdAt', 'follows.chefId'], 'desc', page);
-}
-
-export function listRecentRatings(
-  database: Database,
-  chefId: string,
-): Promise<(Omit<Rating, 'createdAt'> & { createdAt: Date })[]> {
-  return database
-    .selectFrom('ratings')
-    .innerJoin('users', 'users.id', 'ratings.customerId')
-    .innerJoin('orders', 'orders.id', 'ratings.orderId')
-    .select(['ratings.id', 'stars', 'comment', 'users.displayName as authorName', 'listingName', 'ratings.createdAt'])
-    .where('ratings.chefId', '=', chefId)
-    .where('removedAt', 'is', null)
-    .where('comment', '<>', '')
-    .orderBy('ratings.createdAt', 'desc')
-    .limit(RECENT_RATING_COUNT)
-    .execute();
 }
 
 export async function insertFollow(database: Database, followerId: string, chefId: string, now: Date): Promise<void> {

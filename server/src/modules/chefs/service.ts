@@ -3,8 +3,10 @@ import type { RequestContext } from '../../context';
 import { createNotFoundError, createValidationError } from '../../infrastructure/apiError';
 import { createPage, parsePageQuery, timeCursorSchema } from '../../infrastructure/pagination';
 import { listProfileListings } from '../listings/service';
+import { listRecentRatings } from '../ratings/repository';
+import { toRating } from '../ratings/service';
 import { toUserSummary } from '../users/summary';
-import { deleteFollow, findVisibleChef, insertFollow, listFollowedChefs, listRecentRatings } from './repository';
+import { deleteFollow, findVisibleChef, insertFollow, listFollowedChefs } from './repository';
 
 export async function getChefProfile(context: RequestContext, chefId: string): Promise<ChefProfile> {
   const chef = await findVisibleChef(context.database, context.userId, chefId);
@@ -20,7 +22,7 @@ export async function getChefProfile(context: RequestContext, chefId: string): P
     bio: chef.bio,
     paymentMethods: chef.paymentMethods,
     isFollowed: chef.isFollowed,
-    recentRatings: ratings.map(rating => ({ ...rating, createdAt: rating.createdAt.toISOString() })),
+    recentRatings: ratings.map(toRating),
     listings,
     createdAt: chef.createdAt.toISOString(),
   };

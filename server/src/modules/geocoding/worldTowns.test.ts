@@ -25,7 +25,7 @@ describe('with no region imported', () => {
     expect(first).toMatchObject({ label, areaLabel, kind: 'town' });
   });
 
-  it('ranks a nearby town before a larger namesake', async () => {
+  it('ranks a nearby town before a larger one of the same name', async () => {
     const [first] = await resolveQuery('portland', { origin: '43.66,-70.26' });
 
     expect(first.areaLabel).toBe('Maine, United States');

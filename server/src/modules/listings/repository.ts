@@ -119,3 +119,22 @@ export async function updateListingRow(
 export async function deleteListingRow(transaction: Database, id: string): Promise<void> {
   await transaction.deleteFrom('listings').where('id', '=', id).execute();
 }
+
+export async function unpublishChefListings(transaction: Database, chefId: string): Promise<void> {
+  const lockedListingIds = transaction
+    .selectFrom('listings')
+    .select('id')
+    .where('chefId', '=', chefId)
+    .orderBy('id')
+    .forNoKeyUpdate();
+  await transaction.updateTable('listings').set({ published: false }).where('id', 'in', lockedListingIds).execute();
+}
+
+export function findChefListing(database: Database, chefId: string, id: string): Promise<ListingRow | undefined> {
+  return database
+    .selectFrom('listings')
+    .selectAll()
+    .where('id', '=', id)
+    .where('chefId', '=', chefId)
+    .executeTakeFirst();
+}

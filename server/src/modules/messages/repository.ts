@@ -1,8 +1,8 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../infrastructure/database';
 import { listPageRows, type PageRequest } from '../../infrastructure/pagination';
+import { selectIsAccountActive } from '../auth/repository';
 import { selectIsBlocked } from '../blocks/blockCheck';
-import { selectIsAccountActive } from '../orders/repository';
 import type { MessageRow, MessageTables } from './tables';
 
 export function insertMessages(

@@ -8,8 +8,8 @@ import { consumeRateLimit } from '../../infrastructure/rateLimit';
 import { enqueueNotifications } from '../notifications/enqueue';
 import { markNotificationsRead } from '../notifications/repository';
 import { getOtherPartyId, getOwnOrder, getPartyIds, lockOwnOrder } from '../orders/access';
-import { lockUsers } from '../orders/repository';
 import type { OrderRow } from '../orders/tables';
+import { lockUsers } from '../users/locks';
 import {
   insertMessages,
   listMessagesByKey,
@@ -26,7 +26,7 @@ export interface MessageDraft {
 
 type SenderDraft = MessageDraft & { senderId: string };
 
-function toMessage({ id, orderId, senderId, body, idempotencyKey, createdAt }: MessageRow): Message {
+export function toMessage({ id, orderId, senderId, body, idempotencyKey, createdAt }: MessageRow): Message {
   return { id, orderId, senderId, body, idempotencyKey, createdAt: createdAt.toISOString() };
 }
 

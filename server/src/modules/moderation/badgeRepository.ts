@@ -1,9 +1,9 @@
 import type { GrantableBadge } from '@porchplate/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database';
-import type { TimeCursor } from '../../infrastructure/pagination';
+import { listPageRows, type PageRequest } from '../../infrastructure/pagination';
 import type { Tables } from '../../infrastructure/tables';
-import { selectIsAccountActive } from '../orders/repository';
+import { selectIsAccountActive } from '../auth/repository';
 import { selectHasVerifiedPoint, type UserSummaryRow } from '../users/summary';
 
 const TOP_RATED_MIN_RATER_COUNT = 10;
@@ -12,12 +12,6 @@ const TOP_RATED_MIN_AVERAGE = 4.7;
 export interface BadgeHolderRow extends UserSummaryRow {
   createdAt: Date;
   hasVerifiedPoint: boolean;
-}
-
-interface UserPage {
-  moderatorId: string;
-  cursor: TimeCursor | undefined;
-  rowCount: number;
 }
 
 type UserQuery = SelectQueryBuilder<Tables, 'users', BadgeHolderRow>;
@@ -30,15 +24,11 @@ function selectUsers(database: Database): UserQuery {
     .where('deletedAt', 'is', null);
 }
 
-/** Oldest account first, without moderatorId and suspended users. */
-function selectUserPage(database: Database, { moderatorId, cursor, rowCount }: UserPage): UserQuery {
+/** Without moderatorId and suspended users. */
+function selectOtherActiveUsers(database: Database, moderatorId: string): UserQuery {
   return selectUsers(database)
     .where('id', '<>', moderatorId)
-    .where(selectIsAccountActive(sql.ref('users.id')))
-    .where(sql<boolean>`${cursor ? sql`(created_at, id) > (${sql.join(cursor)})` : true}`)
-    .orderBy('createdAt')
-    .orderBy('id')
-    .limit(rowCount);
+    .where(selectIsAccountActive(sql.ref('users.id')));
 }
 
 export function lockBadgeHolder(transaction: Database, userId: string): Promise<BadgeHolderRow | undefined> {
@@ -50,25 +40,30 @@ export async function updateBadges(transaction: Database, userId: string, badges
 }
 
 /** searchText is part of a display name, with or without its accents, or a whole e-mail address. */
-export function listMatchingUsers(database: Database, searchText: string, page: UserPage): Promise<BadgeHolderRow[]> {
+export function listMatchingUsers(
+  database: Database,
+  moderatorId: string,
+  searchText: string,
+  page: PageRequest,
+): Promise<BadgeHolderRow[]> {
   const namePattern = sql`'%' || regexp_replace(fold_display_name(${searchText}), '[\\\\%_]', '\\\\\\&', 'g') || '%'`;
-  return selectUserPage(database, page)
-    .where(
-      sql<boolean>`id in (
+  const query = selectOtherActiveUsers(database, moderatorId).where(
+    sql<boolean>`id in (
         select id from users where fold_display_name(display_name) like ${namePattern}
         union select id from accounts where email = lower(${searchText})
       )`,
-    )
-    .execute();
+  );
+  return listPageRows(query, ['createdAt', 'id'], 'asc', page);
 }
 
 /**
- * The average must hold both as the app shows it and with each rater counted once, so that one regular cannot carry
- * it. A chef whose badge a moderator withdrew is not proposed again.
+ * The average must hold both as the app shows it and with each rater counted once, so that one repeat customer
+ * cannot decide it. A chef whose badge a moderator withdrew is not proposed again.
  */
 export function listTopRatedCandidates(
   database: Database,
-  page: UserPage,
+  moderatorId: string,
+  page: PageRequest,
 ): Promise<(BadgeHolderRow & { raterCount: number })[]> {
   const raters = sql<{ raterCount: number; average: number }>`lateral (
     select count(*)::int as rater_count, avg(rater_average) as average from (
@@ -76,7 +71,7 @@ export function listTopRatedCandidates(
       where chef_id = users.id and removed_at is null group by customer_id
     ) as rater
   )`;
-  return selectUserPage(database, page)
+  const query = selectOtherActiveUsers(database, moderatorId)
     .crossJoin(raters.as('raters'))
     .select('raters.raterCount')
     .where(sql<boolean>`is_chef and not badges @> '{top_rated}'`)
@@ -88,6 +83,6 @@ export function listTopRatedCandidates(
       sql<boolean>`not exists (
         select from moderation_decisions where subject_id = users.id and action = 'withdraw_badge' and badge = 'top_rated'
       )`,
-    )
-    .execute();
+    );
+  return listPageRows(query, ['createdAt', 'id'], 'asc', page);
 }

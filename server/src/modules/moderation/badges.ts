@@ -8,7 +8,7 @@ import {
 } from '@porchplate/contract';
 import type { RequestContext } from '../../context';
 import { createNotFoundError } from '../../infrastructure/apiError';
-import { createPage, decodeCursor, timeCursorSchema } from '../../infrastructure/pagination';
+import { createPage, parsePageQuery, timeCursorSchema } from '../../infrastructure/pagination';
 import { toUserSummary } from '../users/summary';
 import { assertModerator, assertNotOwnCase } from './access';
 import {
@@ -26,11 +26,7 @@ function toBadgeHolder(row: BadgeHolderRow): UserSummary {
 
 export async function listBadgeProposals(context: RequestContext, query: PageQuery): Promise<Page<BadgeProposal>> {
   assertModerator(context);
-  const rows = await listTopRatedCandidates(context.database, {
-    moderatorId: context.userId,
-    cursor: decodeCursor(query.cursor, timeCursorSchema),
-    rowCount: query.limit + 1,
-  });
+  const rows = await listTopRatedCandidates(context.database, context.userId, parsePageQuery(query, timeCursorSchema));
   return createPage(
     rows,
     query.limit,
@@ -44,11 +40,12 @@ export async function searchUsers(
   query: PageQuery & { q: string },
 ): Promise<Page<UserSummary>> {
   assertModerator(context);
-  const rows = await listMatchingUsers(context.database, query.q, {
-    moderatorId: context.userId,
-    cursor: decodeCursor(query.cursor, timeCursorSchema),
-    rowCount: query.limit + 1,
-  });
+  const rows = await listMatchingUsers(
+    context.database,
+    context.userId,
+    query.q,
+    parsePageQuery(query, timeCursorSchema),
+  );
   return createPage(rows, query.limit, row => [row.createdAt, row.id], toBadgeHolder);
 }
 

@@ -1,10 +1,11 @@
 import type { ReportResolution } from '@porchplate/contract';
 import type { Database } from '../../infrastructure/database';
+import { findChefListing } from '../listings/repository';
 import type { ListingRow } from '../listings/tables';
 import { findOrder, matchOrderIds } from '../orders/repository';
 import type { OrderRow } from '../orders/tables';
 import { findRating, type RatingDetailRow } from '../ratings/repository';
-import { findChefListing, type ReportCaseRow } from './reportRepository';
+import type { ReportCaseRow } from './reportRepository';
 
 export interface Evidence {
   order: OrderRow | undefined;

@@ -1,10 +1,9 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database';
-import type { TimeCursor } from '../../infrastructure/pagination';
+import { listPageRows, type PageRequest } from '../../infrastructure/pagination';
 import type { Tables } from '../../infrastructure/tables';
-import type { ListingRow } from '../listings/tables';
+import { selectIsAccountActive } from '../auth/repository';
 import type { MessageRow } from '../messages/tables';
-import { selectIsAccountActive } from '../orders/repository';
 import type { ReportRow } from '../reports/tables';
 import { selectUserSummary, type UserSummaryRow } from '../users/summary';
 
@@ -43,17 +42,12 @@ export function findReportCase(database: Database, id: string): Promise<ReportCa
 export function listOpenReportCases(
   database: Database,
   moderatorId: string,
-  cursor: TimeCursor | undefined,
-  rowCount: number,
+  page: PageRequest,
 ): Promise<ReportCaseRow[]> {
-  return selectReportCases(database)
+  const query = selectReportCases(database)
     .where('resolvedAt', 'is', null)
-    .where(sql<boolean>`${moderatorId} <> all(${INVOLVED_USER_IDS})`)
-    .where(sql<boolean>`${cursor ? sql`(created_at, id) > (${sql.join(cursor)})` : true}`)
-    .orderBy('createdAt')
-    .orderBy('id')
-    .limit(rowCount)
-    .execute();
+    .where(sql<boolean>`${moderatorId} <> all(${INVOLVED_USER_IDS})`);
+  return listPageRows(query, ['createdAt', 'id'], 'asc', page);
 }
 
 /** Returns false when the report was already resolved. */
@@ -65,15 +59,6 @@ export async function markReportResolved(transaction: Database, id: string, now:
     .where('resolvedAt', 'is', null)
     .executeTakeFirst();
   return numUpdatedRows > 0n;
-}
-
-export function findChefListing(database: Database, chefId: string, id: string): Promise<ListingRow | undefined> {
-  return database
-    .selectFrom('listings')
-    .selectAll()
-    .where('id', '=', id)
-    .where('chefId', '=', chefId)
-    .executeTakeFirst();
 }
 
 /** The messages nearest in time to the report, oldest first. A flood of later messages cannot displace them. */

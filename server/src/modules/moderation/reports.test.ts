@@ -14,7 +14,7 @@ import {
 import { createCustomer, createModerator } from '../../../test/factories/users';
 import { openSocket } from '../../../test/socket';
 import { context, listNotificationKinds } from '../../../test/testServer';
-import { setModeratorRole } from './role';
+import { setModeratorRole } from '../auth/repository';
 
 async function createOrderReport(status = 'accepted') {
   const scenario = await createOrderInStatus(status);
@@ -113,7 +113,7 @@ describe('resolving a report', () => {
     expect((await readOrder(customer, order)).statusChanges.at(-1)).toMatchObject(expectedChange);
   });
 
-  it.each(['remove_listing', 'suspend_user'])('with %s takes the dish off Discover', async resolution => {
+  it.each(['remove_listing', 'suspend_user'])('with %s removes the listing from Discover', async resolution => {
     const { customer, moderator, report } = await createOrderReport();
 
     await postResolution(moderator, report, resolution);
@@ -160,7 +160,7 @@ describe('a removed listing', () => {
 });
 
 describe('a removed rating', () => {
-  it("leaves the chef's average and comments", async () => {
+  it("is excluded from the chef's average and comments", async () => {
     const [moderator, { chef, ratings }] = await Promise.all([
       createModerator(),
       createRatedChef([[1], [5], [5], [5]]),

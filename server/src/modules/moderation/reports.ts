@@ -1,7 +1,8 @@
 import type { Page, PageQuery, QueuedReport, ReportDetail, ResolveReportRequest } from '@porchplate/contract';
 import type { RequestContext } from '../../context';
 import { ApiError, createNotFoundError, createValidationError } from '../../infrastructure/apiError';
-import { createPage, decodeCursor, timeCursorSchema } from '../../infrastructure/pagination';
+import { createPage, parsePageQuery, timeCursorSchema } from '../../infrastructure/pagination';
+import { toMessage } from '../messages/service';
 import { getPhotoUrl } from '../photos/url';
 import { removeRating, toRating } from '../ratings/service';
 import { toReport } from '../reports/service';
@@ -41,8 +42,8 @@ async function getOpenReport(context: RequestContext, id: string): Promise<Repor
 
 export async function listOpenReports(context: RequestContext, query: PageQuery): Promise<Page<QueuedReport>> {
   assertModerator(context);
-  const cursor = decodeCursor(query.cursor, timeCursorSchema);
-  const rows = await listOpenReportCases(context.database, context.userId, cursor, query.limit + 1);
+  const page = parsePageQuery(query, timeCursorSchema);
+  const rows = await listOpenReportCases(context.database, context.userId, page);
   return createPage(rows, query.limit, row => [row.createdAt, row.id], toQueuedReport);
 }
 
@@ -66,14 +67,7 @@ export async function getReportDetail(context: RequestContext, id: string): Prom
         }
       : null,
     rating: rating ? toRating(rating) : null,
-    messages: messages.map(({ id: messageId, orderId, senderId, body, createdAt }) => ({
-      id: messageId,
-      orderId,
-      senderId,
-      body,
-      idempotencyKey: null,
-      createdAt: createdAt.toISOString(),
-    })),
+    messages: messages.map(message => ({ ...toMessage(message), idempotencyKey: null })),
     resolutions: listResolutions(report, evidence),
   };
 }

@@ -1,8 +1,8 @@
 import type { Database } from '../../infrastructure/database';
+import { markAccountSuspended } from '../auth/repository';
 import { endAllSessions } from '../auth/service';
-import { updateListingRow } from '../listings/repository';
+import { unpublishChefListings, updateListingRow } from '../listings/repository';
 import type { ListingRow } from '../listings/tables';
-import { unpublishChefListings } from '../listings/unpublish';
 import { enqueueNotifications } from '../notifications/enqueue';
 import { cancelOpenOrders } from '../orders/openOrders';
 
@@ -16,6 +16,6 @@ export async function removeListing(transaction: Database, listing: ListingRow, 
 export async function suspendUser(transaction: Database, userId: string, now: Date): Promise<void> {
   await unpublishChefListings(transaction, userId);
   await cancelOpenOrders(transaction, { partyIds: [userId] }, 'party_unavailable', now);
-  await transaction.updateTable('accounts').set({ suspendedAt: now }).where('id', '=', userId).execute();
+  await markAccountSuspended(transaction, userId, now);
   await endAllSessions(transaction, userId);
 }

@@ -2,16 +2,16 @@ import type { Coordinates, Page, PageQuery, PickupPoint, VerificationRequest } f
 import type { RequestContext } from '../../context';
 import { ApiError, createNotFoundError } from '../../infrastructure/apiError';
 import type { Database } from '../../infrastructure/database';
-import { createPage, decodeCursor, timeCursorSchema } from '../../infrastructure/pagination';
+import { createPage, parsePageQuery, timeCursorSchema } from '../../infrastructure/pagination';
 import { enqueueNotifications } from '../notifications/enqueue';
 import { getPhotoUrl } from '../photos/url';
-import { updatePickupPointRow } from '../pickupPoints/repository';
+import { lockPickupPoint, updatePickupPointRow } from '../pickupPoints/repository';
 import { getPickupPointById } from '../pickupPoints/service';
 import type { PickupPointRow } from '../pickupPoints/tables';
 import { toUserSummary } from '../users/summary';
 import { assertModerator, assertNotOwnCase } from './access';
 import { recordDecision } from './decisions';
-import { listPendingPoints, lockPickupPoint } from './verificationRepository';
+import { listPendingPoints } from './verificationRepository';
 
 const APPROVAL = { verification: 'verified', action: 'approve_verification', kind: 'verification_approved' } as const;
 const REJECTION = { verification: 'rejected', action: 'reject_verification', kind: 'verification_rejected' } as const;
@@ -23,8 +23,8 @@ export async function listVerificationRequests(
   query: PageQuery,
 ): Promise<Page<VerificationRequest>> {
   assertModerator(context);
-  const cursor = decodeCursor(query.cursor, timeCursorSchema);
-  const rows = await listPendingPoints(context.database, context.userId, cursor, query.limit + 1);
+  const page = parsePageQuery(query, timeCursorSchema);
+  const rows = await listPendingPoints(context.database, context.userId, page);
   return createPage(
     rows,
     query.limit,

@@ -2,12 +2,13 @@ import type { PaymentMethod } from '@porchplate/contract';
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../infrastructure/database';
 import { EVENT_CHANNEL, type BusMessage } from '../../infrastructure/publish';
+import { selectIsAccountActive } from '../auth/repository';
 import { selectIsBlocked } from '../blocks/blockCheck';
 import type { ListingRow } from '../listings/tables';
 import { selectPickupPointJson, type PickupPointJson } from '../pickupPoints/pointJson';
+import { selectUserLock } from '../users/locks';
 import { selectUserSummary, type UserSummaryRow } from '../users/summary';
 import { selectResponseDeadline } from './deadlines';
-import { selectIsAccountActive, selectUserLock } from './repository';
 import type { OrderRow, OrderTables } from './tables';
 
 /** A window's listing, with all that decides whether the customer may order from it and all that the response shows. */

@@ -6,6 +6,7 @@ import { addMinutes } from '../../infrastructure/time';
 import type { PickupWindowRow } from '../listings/tables';
 import type { PickupPointRow } from '../pickupPoints/tables';
 import { clearEtas } from '../shares/repository';
+import { lockUsers } from '../users/locks';
 import { getPartyIds } from './access';
 import { REMINDER_LEAD_MINUTES } from './deadlines';
 import { buildRescheduledReadyTime } from './readyTime';
@@ -15,7 +16,6 @@ import {
   IS_ACTIVE,
   IS_OPEN,
   lockOrders,
-  lockUsers,
   matchNewAllergens,
   matchParty,
   orderExpression,

@@ -35,22 +35,6 @@ export function matchParty(userId: string): OrderCondition {
   ]);
 }
 
-/** Takes the lock that serializes a user's new orders and messages with their blocks, suspension and deletion. */
-export function selectUserLock(userId: string): RawBuilder<unknown> {
-  return sql`pg_advisory_xact_lock(hashtextextended(${userId}, 0))`;
-}
-
-export async function lockUsers(transaction: Database, userIds: string[]): Promise<void> {
-  for (const userId of userIds.toSorted()) {
-    await sql`select ${selectUserLock(userId)}`.execute(transaction);
-  }
-}
-
-/** A subquery: whether the user's account exists and is not suspended. */
-export function selectIsAccountActive(userId: string | Expression<string>): RawBuilder<boolean> {
-  return sql`exists (select from accounts where accounts.id = ${userId} and accounts.suspended_at is null)`;
-}
-
 export function findOrder(database: Database, condition: OrderCondition): Promise<OrderRow | undefined> {
   return database.selectFrom('orders').selectAll().where(condition).limit(1).executeTakeFirst();
 }

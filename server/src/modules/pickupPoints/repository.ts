@@ -114,3 +114,7 @@ export async function isOwnPickupPoint(database: Database, pickupPointId: string
     .executeTakeFirst();
   return point !== undefined;
 }
+
+export function lockPickupPoint(transaction: Database, id: string): Promise<PickupPointRow | undefined> {
+  return transaction.selectFrom('pickupPoints').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirst();
+}

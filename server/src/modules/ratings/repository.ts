@@ -1,6 +1,9 @@
-import { sql, type Insertable } from 'kysely';
+import { sql, type Insertable, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database';
+import type { Tables } from '../../infrastructure/tables';
 import type { RatingRow, RatingTables } from './tables';
+
+const RECENT_RATING_COUNT = 10;
 
 export interface RatingDetailRow extends RatingRow {
   authorName: string | null;
@@ -20,15 +23,30 @@ export function insertRating(
     .executeTakeFirst();
 }
 
-export function findRating(database: Database, id: string): Promise<RatingDetailRow | undefined> {
+function selectRatingDetails(
+  database: Database,
+): SelectQueryBuilder<Tables, 'ratings' | 'users' | 'orders', RatingDetailRow> {
   return database
     .selectFrom('ratings')
     .innerJoin('users', 'users.id', 'ratings.customerId')
     .innerJoin('orders', 'orders.id', 'ratings.orderId')
     .selectAll('ratings')
-    .select(['users.displayName as authorName', 'orders.listingName'])
-    .where('ratings.id', '=', id)
-    .executeTakeFirst();
+    .select(['users.displayName as authorName', 'orders.listingName']);
+}
+
+export function findRating(database: Database, id: string): Promise<RatingDetailRow | undefined> {
+  return selectRatingDetails(database).where('ratings.id', '=', id).executeTakeFirst();
+}
+
+/** The chef's newest ratings that have a comment and are not removed. */
+export function listRecentRatings(database: Database, chefId: string): Promise<RatingDetailRow[]> {
+  return selectRatingDetails(database)
+    .where('ratings.chefId', '=', chefId)
+    .where('removedAt', 'is', null)
+    .where('comment', '<>', '')
+    .orderBy('ratings.createdAt', 'desc')
+    .limit(RECENT_RATING_COUNT)
+    .execute();
 }
 
 /** Returns undefined when the rating was already removed. */

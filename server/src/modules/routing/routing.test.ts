@@ -26,7 +26,7 @@ afterEach(async () => {
 });
 
 describe('a route', () => {
-  it('takes a walker over the footbridge', async () => {
+  it('uses the footbridge in walk mode', async () => {
     const { maneuvers } = await getBody(requestRoute());
 
     expect(maneuvers.map(maneuver => maneuver.instruction)).toContain('Continue on Heron Footbridge.');

@@ -2,7 +2,7 @@ import type { SaveProfileRequest, UpdateSettingsRequest, User } from '@porchplat
 import type { Caller, RequestContext } from '../../context';
 import { ApiError } from '../../infrastructure/apiError';
 import type { Database } from '../../infrastructure/database';
-import { unpublishChefListings } from '../listings/unpublish';
+import { unpublishChefListings } from '../listings/repository';
 import { assertNoOpenOrders } from '../orders/openOrders';
 import { assertOwnPhoto } from '../photos/service';
 import { findProfile, mergeNotificationSettings, updateLanguage, upsertProfile, type ProfileRow } from './repository';
