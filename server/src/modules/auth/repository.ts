@@ -64,10 +64,6 @@ export async function setModeratorRole(database: Database, email: string, isMode
   return numUpdatedRows > 0n;
 }
 
-export async function markAccountSuspended(transaction: Database, accountId: string, now: Date): Promise<void> {
-  await transaction.updateTable('accounts').set({ suspendedAt: now }).where('id', '=', accountId).execute();
-}
-
 /** A subquery: whether the user's account exists and is not suspended. */
 export function selectIsAccountActive(userId: string | Expression<string>): RawBuilder<boolean> {
   return sql`exists (select from accounts where accounts.id = ${userId} and accounts.suspended_at is null)`;

@@ -1,10 +1,10 @@
 import type { Database } from '../../infrastructure/database';
-import { markAccountSuspended } from '../auth/repository';
 import { endAllSessions } from '../auth/service';
 import { unpublishChefListings, updateListingRow } from '../listings/repository';
 import type { ListingRow } from '../listings/tables';
 import { enqueueNotifications } from '../notifications/enqueue';
 import { cancelOpenOrders } from '../orders/openOrders';
+import { markAccountSuspended } from './suspensionRepository';
 
 export async function removeListing(transaction: Database, listing: ListingRow, now: Date): Promise<void> {
   const { id: listingId, chefId } = listing;

@@ -10,6 +10,10 @@ export async function findSuspendedAccountId(database: Database, email: string):
   return account?.id;
 }
 
+export async function markAccountSuspended(transaction: Database, accountId: string, now: Date): Promise<void> {
+  await transaction.updateTable('accounts').set({ suspendedAt: now }).where('id', '=', accountId).execute();
+}
+
 export async function liftSuspension(database: Database, accountId: string): Promise<void> {
   await database.updateTable('accounts').set({ suspendedAt: null }).where('id', '=', accountId).execute();
 }
