@@ -105,6 +105,16 @@ describe('the offline cache', () => {
     expect(await screen.findByText(/Lasagne/)).toBeOnTheScreen();
   });
 
+  it('says why writes are disabled', async () => {
+    serveAccount();
+    const { services } = await renderSignedInApp();
+    screen.unmount();
+
+    renderApp({ storage: services.storage, network: OFFLINE_NETWORK });
+
+    expect(await screen.findByText('Making changes needs a connection.')).toBeOnTheScreen();
+  });
+
   it('loses a revoked pin even when the refetch fails', async () => {
     serveAccount();
     const { services, socket } = await renderSignedInApp();

@@ -25,6 +25,13 @@ export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
 }
 
+/** Chromium drops a media query's change event when its matches is read first, as any render can do. */
+function preserveMediaChangeEvents() {
+  const matchMedia = window.matchMedia.bind(window);
+  window.matchMedia = query =>
+    Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
+}
+
 export const test = baseTest.extend({
   workerServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
@@ -68,6 +75,7 @@ export const test = baseTest.extend({
         values => sessionStorage.getItem('device') ?? Object.assign(sessionStorage, values),
         initialStorage,
       );
+      await page.addInitScript(preserveMediaChangeEvents);
       await page.goto(server.previewUrl);
       await page.waitForFunction(() => window.device);
       pages.push(page);

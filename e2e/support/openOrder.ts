@@ -13,7 +13,7 @@ export async function openChefOrder(page) {
 }
 
 export function toggleOrderSheet(page) {
-  return getButton(page, 'Expand or collapse the order details').click();
+  return getButton(page, 'Expand or collapse the details').click();
 }
 
 export async function startSharing(page, durationLabel: string) {

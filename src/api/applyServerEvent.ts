@@ -3,6 +3,7 @@ import type { AppThunk } from '../store';
 import { dataSynced } from '../store/connectionSlice';
 import { ALL_TAGS, api } from './api';
 import { ordersApi } from './orders';
+import { listPageItems } from './pages';
 import { serverEventReceived } from './serverEventAction';
 
 function hidePin(order: Order): void {
@@ -16,9 +17,8 @@ function removeCachedPin(orderId: string): AppThunk {
     dispatch(ordersApi.util.updateQueryData('getOrder', orderId, hidePin));
     for (const filter of ordersApi.util.selectCachedArgsForQuery(getState(), 'listOrders')) {
       dispatch(
-        ordersApi.util.updateQueryData('listOrders', filter, ({ pages }) => {
-          pages
-            .flatMap(page => page.items)
+        ordersApi.util.updateQueryData('listOrders', filter, data => {
+          listPageItems(data)
             .filter(order => order.id === orderId)
             .forEach(hidePin);
         }),

@@ -1,47 +1,50 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { useFormatters } from '../i18n/useFormatters';
 import { useAppSelector } from '../store/hooks';
 import { createStyles, RADIUS, SCREEN_MARGIN, SPACING } from '../theme';
 import { Icon } from './Icon';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-function OfflineDetail(): ReactElement | null {
+const MAX_BANNER_FONT_SCALE = 1.5;
+
+function SyncTime({ time }: { time: string }): ReactElement {
   const { t } = useTranslation();
   const { formatDay, formatTime, formatDayAndTime } = useFormatters();
-  const lastSyncedAt = useAppSelector(state => state.connection.lastSyncedAt);
-  if (!lastSyncedAt) {
-    return null;
-  }
-  const isToday = formatDay(lastSyncedAt) === t('common.time.today');
+  const isToday = formatDay(time) === t('common.time.today');
   return (
-    <>
-      {t('common.connection.lastUpdated', {
-        time: isToday ? formatTime(lastSyncedAt) : formatDayAndTime(lastSyncedAt),
-      })}
-    </>
+    <Text variant="caption" color="onInverseSurface" maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}>
+      {t('common.connection.lastUpdated', { time: isToday ? formatTime(time) : formatDayAndTime(time) })}
+    </Text>
   );
 }
 
-/** Shows while the device is offline or the socket is down. */
+/** Shows while the device is offline or the socket is down. Offline, it is the reason for every disabled write. */
 export function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isOnline = useAppSelector(state => state.connection.isOnline);
+  const isOnline = useIsOnline();
   const isSocketDown = useAppSelector(state => state.connection.isSocketDown);
+  const syncTime = useAppSelector(({ connection }) => (connection.isOnline ? null : connection.lastSyncedAt));
   if (isOnline && !isSocketDown) {
     return null;
   }
   return (
-    <Row accessible role="alert" aria-live="polite" style={styles.banner}>
+    <Row accessible role="alert" style={styles.banner}>
       <Icon name={isOnline ? 'cloud-sync-outline' : 'cloud-off-outline'} size={18} color="onInverseSurface" />
-      <Text variant="detail" color="onInverseSurface">
-        <Text variant="labelStrong" color="onInverseSurface">
-          {t(isOnline ? 'common.connection.reconnecting' : 'common.connection.offline')}
-        </Text>{' '}
-        {isOnline ? t('common.connection.delayedUpdates') : <OfflineDetail />}
-      </Text>
+      <Column isFlexible>
+        <Row align="baseline" justify="space-between" isWrapping style={styles.headline}>
+          <Text variant="labelStrong" color="onInverseSurface" maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}>
+            {t(isOnline ? 'common.connection.reconnecting' : 'common.connection.offline')}
+          </Text>
+          {syncTime && <SyncTime time={syncTime} />}
+        </Row>
+        <Text variant="caption" color="onInverseSurface" maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}>
+          {t(isOnline ? 'common.connection.delayedUpdates' : 'common.connection.readOnly')}
+        </Text>
+      </Column>
     </Row>
   );
 }
@@ -51,8 +54,9 @@ const useStyles = createStyles(colors => ({
     marginHorizontal: SCREEN_MARGIN,
     marginTop: SPACING.sm,
     paddingHorizontal: SPACING.md,
-    paddingVertical: 10,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
     backgroundColor: colors.inverseSurface,
   },
+  headline: { rowGap: 0 },
 }));

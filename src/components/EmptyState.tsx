@@ -7,7 +7,10 @@ import { Illustration } from './Illustration';
 import { Column } from './Layout';
 import { Text } from './Text';
 
-const SHORT_SCREEN_HEIGHT = 700;
+const REGULAR_LAYOUT = { backdropSize: 168, gap: 'lg', paddingVertical: SPACING.xl } as const;
+/** Keeps the action in view on a short screen, and with large text. */
+const COMPACT_LAYOUT = { backdropSize: 80, gap: 'md', paddingVertical: 0 } as const;
+const REGULAR_LAYOUT_MIN_HEIGHT = 700;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -20,9 +23,11 @@ interface EmptyStateProps {
 
 export function EmptyState({ illustration, title, message, action, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const backdropSize = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 104 : 168;
+  const { height, fontScale } = useWindowDimensions();
+  const { backdropSize, gap, paddingVertical } =
+    height / fontScale < REGULAR_LAYOUT_MIN_HEIGHT ? COMPACT_LAYOUT : REGULAR_LAYOUT;
   return (
-    <Column align="center" justify="center" gap="lg" style={styles.container}>
+    <Column align="center" justify="center" gap={gap} style={[styles.container, { paddingVertical }]}>
       <View style={[styles.backdrop, { width: backdropSize, height: backdropSize }]}>
         <Illustration name={illustration} size={backdropSize * 0.62} />
       </View>
@@ -41,7 +46,7 @@ export function EmptyState({ illustration, title, message, action, children }: E
 }
 
 const useStyles = createStyles(colors => ({
-  container: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xl },
+  container: { flexGrow: 1, paddingHorizontal: SPACING.lg },
   backdrop: {
     alignItems: 'center',
     justifyContent: 'center',

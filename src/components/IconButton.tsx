@@ -43,6 +43,11 @@ const useStyles = createStyles(colors => ({
   },
   plain: {},
   muted: { backgroundColor: colors.surfaceMuted },
-  floating: { backgroundColor: colors.surface, boxShadow: SHADOWS.floating },
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
+  },
   primary: { backgroundColor: colors.primary },
 }));

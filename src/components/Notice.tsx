@@ -43,6 +43,6 @@ export function Notice({ tone, icon, title, message, action }: NoticeProps): Rea
 
 const styles = StyleSheet.create({
   notice: { padding: SPACING.md, borderRadius: RADIUS.control },
-  action: { minHeight: MIN_TARGET_SIZE, marginBottom: -SPACING.md, justifyContent: 'center' },
+  action: { minHeight: MIN_TARGET_SIZE, marginBottom: -SPACING.md, paddingVertical: SPACING.md },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,8 +1,10 @@
 import type { Page } from '@porchplate/contract';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { listUniqueItems } from '../api/pages';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { SCREEN_MARGIN, SPACING, useColors } from '../theme';
@@ -69,10 +71,15 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
   const paddingBottom = useBottomInset() + SPACING.lg + bottomSpace;
   const refreshControl = useRefreshControl(query.refetch);
-  const items = useMemo(() => query.currentData?.pages.flatMap(page => page.items), [query.currentData]);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const pages = query.currentData?.pages;
+  const items = useMemo(() => pages && listUniqueItems(pages, getKey), [pages, getKey]);
+
+  useScrollToTop(listRef);
 
   function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) {
+    // After a failure the footer offers the retry, which each render of the list would otherwise repeat.
+    if (query.hasNextPage && !query.isFetching && !query.error) {
       query.fetchNextPage();
     }
   }
@@ -95,6 +102,7 @@ export function PagedList<Item>({
   }
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={getKey}

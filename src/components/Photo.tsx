@@ -14,12 +14,21 @@ interface PhotoProps {
   size: PhotoSize;
   /** Handoff and verification photos need the session, and stay out of the disk cache. */
   isPrivate?: boolean;
+  /** "contain" shows all of a photo that is evidence. The default crops it to the frame. */
+  contentFit?: 'cover' | 'contain';
   /** Omit for a decorative photo. */
   accessibilityLabel?: string;
   style: StyleProp<ViewStyle>;
 }
 
-export function Photo({ url, size, isPrivate, accessibilityLabel, style }: PhotoProps): ReactElement {
+export function Photo({
+  url,
+  size,
+  isPrivate,
+  contentFit = 'cover',
+  accessibilityLabel,
+  style,
+}: PhotoProps): ReactElement {
   const styles = useStyles();
   const { config } = useServices();
   const token = useAppSelector(state => state.session.token);
@@ -44,7 +53,7 @@ export function Photo({ url, size, isPrivate, accessibilityLabel, style }: Photo
       <Image
         source={source}
         recyclingKey={url}
-        contentFit="cover"
+        contentFit={contentFit}
         transition={FADE_DURATION_MS}
         cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
         style={StyleSheet.absoluteFill}

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { createStyles, SCREEN_MARGIN, SPACING } from '../theme';
 import { ConnectionBanner } from './ConnectionBanner';
 import { Column } from './Layout';
@@ -29,15 +30,20 @@ interface ScreenBodyProps {
   children: ReactNode;
   onRefresh?(): unknown;
   contentStyle?: StyleProp<ViewStyle>;
-  ref?: Ref<ScrollView>;
+  ref?: RefObject<ScrollView | null>;
 }
 
 export function ScreenBody({ children, onRefresh, contentStyle, ref }: ScreenBodyProps): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomInset() + SPACING.lg;
+  const defaultRef = useRef<ScrollView>(null);
+  const scrollViewRef = ref ?? defaultRef;
+
+  useScrollToFocusedInput(scrollViewRef);
+
   return (
     <ScrollView
-      ref={ref}
+      ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[styles.body, { paddingBottom }, contentStyle]}

@@ -1,4 +1,5 @@
 import { Portal, PortalHost, PortalProvider } from '@gorhom/portal';
+import { NavigationContext } from '@react-navigation/native';
 import {
   createContext,
   useContext,
@@ -45,6 +46,12 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
 function OpenSheet(panelProps: SheetPanelProps): ReactElement {
   const setOpenSheetCount = useContext(SetSheetCountContext);
   const panelKey = useId();
+  // Undefined for a confirmation, which belongs to no screen.
+  const navigation = useContext(NavigationContext);
+  const { onClose } = panelProps;
+
+  // A toast can open another screen, which the sheet would otherwise cover.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   useEffect(() => {
     setOpenSheetCount(count => count + 1);

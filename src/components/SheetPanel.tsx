@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -13,6 +13,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { createStyles, RADIUS, SCREEN_MARGIN, SPACING } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -34,6 +35,8 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top + SPACING.lg;
   const paddingBottom = Math.max(useBottomInset(), SPACING.lg);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const handleBackPress = useEffectEvent(onClose);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
@@ -50,13 +53,16 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
 
   useEffect(() => Keyboard.dismiss(), []);
 
+  useScrollToFocusedInput(scrollViewRef);
+
+  // The newest listener runs first, so subscribing again would take the back button from a sheet above this one.
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <View style={StyleSheet.absoluteFill} role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose}>
@@ -82,6 +88,7 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
               </View>
             </GestureDetector>
             <ScrollView
+              ref={scrollViewRef}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               contentContainerStyle={styles.content}

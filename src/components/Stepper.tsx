@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { createStyles, RADIUS } from '../theme';
 import { IconButton } from './IconButton';
@@ -22,6 +23,7 @@ export function Stepper({ label, value, minValue, maxValue, onChange }: StepperP
 
   function changeValue(difference: number): void {
     haptics.trigger('selection');
+    AccessibilityInfo.announceForAccessibility(`${label}: ${value + difference}`);
     onChange(value + difference);
   }
 
@@ -33,7 +35,7 @@ export function Stepper({ label, value, minValue, maxValue, onChange }: StepperP
         isDisabled={value <= minValue}
         onPress={() => changeValue(-1)}
       />
-      <Text variant="heading" align="center" aria-label={`${label}: ${value}`} aria-live="polite" style={styles.value}>
+      <Text variant="heading" align="center" aria-label={`${label}: ${value}`} style={styles.value}>
         {value}
       </Text>
       <IconButton

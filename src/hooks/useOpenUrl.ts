@@ -7,6 +7,6 @@ export function useOpenUrl(): (url: string) => void {
   const { links } = useServices();
   const showToast = useToast();
   return url => {
-    links.openUrl(url).catch(() => showToast({ kind: 'error', message: t('auth.links.failed') }));
+    links.openUrl(url).catch(() => showToast({ kind: 'error', message: t('common.linkFailed') }));
   };
 }

@@ -1,6 +1,7 @@
 import type { Order } from '@porchplate/contract';
 import { dashboardApi } from '../api/dashboard';
 import { ordersApi, useGetOrderQuery } from '../api/orders';
+import { listPageItems } from '../api/pages';
 import type { RootState } from '../store';
 import { useAppSelector } from '../store/hooks';
 
@@ -13,8 +14,7 @@ interface OrderQuery {
 function findListedOrder(state: RootState, orderId: string): Order | undefined {
   const listedOrders = ordersApi.util
     .selectCachedArgsForQuery(state, 'listOrders')
-    .flatMap(filter => ordersApi.endpoints.listOrders.select(filter)(state).data?.pages ?? [])
-    .flatMap(page => page.items);
+    .flatMap(filter => listPageItems(ordersApi.endpoints.listOrders.select(filter)(state).data));
   const dashboardOrders = dashboardApi.util
     .selectCachedArgsForQuery(state, 'getDashboard')
     .flatMap(query => dashboardApi.endpoints.getDashboard.select(query)(state).data ?? [])

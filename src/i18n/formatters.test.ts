@@ -41,6 +41,14 @@ describe('formatters', () => {
   });
 
   it.each([
+    [800, 'USD', '$8'],
+    [850, 'USD', '$8.50'],
+    [500, 'JPY', '¥500'],
+  ])('shortens %d %s to %s', (amountMinor, currency, expectedText) => {
+    expect(buildFormatters().formatShortMoney(amountMinor, currency)).toBe(expectedText);
+  });
+
+  it.each([
     [246, '250 m'],
     [996, '1 km'],
     [1440, '1.4 km'],

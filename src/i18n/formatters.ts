@@ -32,7 +32,10 @@ export interface Formatters {
   /** "250 m", "1.4 km" */
   formatDistance(distanceMeters: number): string;
   formatNumber(value: number, fractionDigits: number): string;
+  /** "$8.00" */
   formatMoney(amountMinor: number, currency: string): string;
+  /** "$8", but "$8.50" */
+  formatShortMoney(amountMinor: number, currency: string): string;
 }
 
 interface FormatterOptions {
@@ -74,6 +77,14 @@ export function createFormatters({ t, language, languageTag, uses24HourClock, cl
   const formatNumber: Formatters['formatNumber'] = (value, fractionDigits) =>
     value.toLocaleString(languageTag, { minimumFractionDigits: fractionDigits, maximumFractionDigits: fractionDigits });
 
+  const formatAmount = (amountMinor: number, currency: string, fractionDigits: number): string =>
+    (amountMinor / 10 ** getMinorUnitDigits(currency)).toLocaleString(languageTag, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    });
+
   return {
     formatTime,
     formatDay,
@@ -99,14 +110,10 @@ export function createFormatters({ t, language, languageTag, uses24HourClock, cl
       }
       return `${(distanceMeters / 1000).toLocaleString(languageTag, { maximumFractionDigits: distanceMeters < 10_000 ? 1 : 0 })} km`;
     },
-    formatMoney(amountMinor, currency) {
+    formatMoney: (amountMinor, currency) => formatAmount(amountMinor, currency, getMinorUnitDigits(currency)),
+    formatShortMoney(amountMinor, currency) {
       const digits = getMinorUnitDigits(currency);
-      return (amountMinor / 10 ** digits).toLocaleString(languageTag, {
-        style: 'currency',
-        currency,
-        minimumFractionDigits: digits,
-        maximumFractionDigits: digits,
-      });
+      return formatAmount(amountMinor, currency, amountMinor % 10 ** digits === 0 ? 0 : digits);
     },
   };
 }

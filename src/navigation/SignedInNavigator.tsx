@@ -21,11 +21,13 @@ import { ShareBroadcaster } from '../features/shares/components/ShareBroadcaster
 import { useNotificationToasts } from '../features/inbox/hooks/useNotificationToasts';
 import { useLanguageSync } from '../features/settings/hooks/useLanguageSync';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useOfflineAnnouncement } from '../hooks/useOfflineAnnouncement';
 import { Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 export function SignedInNavigator(): ReactElement {
   useLiveUpdates();
+  useOfflineAnnouncement();
   useNotificationToasts();
   useLanguageSync();
 

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,6 +31,12 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const { t } = useTranslation();
   const styles = useStyles();
 
+  function openTab(route: Route<string>): void {
+    // useScrollToTop listens for this event.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
@@ -45,7 +52,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             aria-selected={isSelected}
             aria-label={badgeCount > 0 ? t('common.labelWithCount', { label, count: badgeCount }) : label}
             haptic="selection"
-            onPress={() => navigation.navigate(route.name)}
+            onPress={() => openTab(route)}
             style={styles.tab}
           >
             <View style={styles.icon}>

@@ -1,4 +1,4 @@
-import type { Allergen, DietaryTag, Language, OrderRole, TravelMode } from '@porchplate/contract';
+import type { Allergen, DietaryTag, GeocodeResult, Language, OrderRole, TravelMode } from '@porchplate/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionEnded } from './sessionSlice';
 
@@ -8,6 +8,8 @@ export interface Preferences {
   language: Language | null;
   mode: OrderRole;
   travelMode: TravelMode;
+  /** Discover's origin, in place of the device's position. Always a search result, never that position. */
+  typedOrigin: GeocodeResult | null;
   maxDistanceKm: number;
   excludedAllergens: Allergen[];
   dietaryTags: DietaryTag[];
@@ -18,6 +20,7 @@ const initialState: Preferences = {
   language: null,
   mode: 'customer',
   travelMode: 'walk',
+  typedOrigin: null,
   maxDistanceKm: 3,
   excludedAllergens: [],
   dietaryTags: [],
@@ -29,10 +32,13 @@ export const preferencesSlice = createSlice({
   initialState,
   reducers: {
     preferencesChanged: (state, { payload }: PayloadAction<Partial<Preferences>>) => ({ ...state, ...payload }),
+    typedOriginChanged(state, { payload }: PayloadAction<GeocodeResult | null>) {
+      state.typedOrigin = payload;
+    },
   },
   extraReducers: builder => {
     builder.addCase(sessionEnded, state => ({ ...initialState, language: state.language }));
   },
 });
 
-export const { preferencesChanged } = preferencesSlice.actions;
+export const { preferencesChanged, typedOriginChanged } = preferencesSlice.actions;

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { OrderScreen } from '../features/tracking/screens/OrderScreen';
 import { buildOrder } from './factories';
 import { mockServer } from './mockServer';
@@ -19,8 +19,4 @@ export async function renderOrderScreen(orderFields = {}, { route = buildRoute()
   const result = renderScreen(OrderScreen, { params: { orderId: 'order-1', ...params }, ...options });
   await screen.findByRole('button', { name: 'More options' });
   return result;
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }

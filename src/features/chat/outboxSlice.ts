@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { messagesApi, type MessageDraft } from '../../api/messages';
+import { listPageItems } from '../../api/pages';
 import { toRequestError, type RequestError } from '../../api/requestError';
 import { sessionEnded } from '../../store/sessionSlice';
 
@@ -33,7 +34,7 @@ export const outboxSlice = createSlice({
         }
       })
       .addMatcher(listMessages.matchFulfilled, (state, { payload }) => {
-        const storedKeys = payload.pages.flatMap(page => page.items).map(message => message.idempotencyKey);
+        const storedKeys = listPageItems(payload).map(message => message.idempotencyKey);
         return state.filter(message => !storedKeys.includes(message.idempotencyKey));
       });
   },

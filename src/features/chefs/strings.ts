@@ -17,7 +17,6 @@ export const en = {
     noListings: 'Nothing on the menu right now.',
     comments: 'What people say',
     noComments: 'No comments yet.',
-    stars: '{{stars}} out of 5 stars',
     reportComment: "Report {{name}}'s comment",
     unavailable: {
       title: "This profile isn't available",
@@ -57,7 +56,6 @@ export const es: typeof en = {
     noListings: 'Ahora mismo no hay nada en el menú.',
     comments: 'Lo que dice la gente',
     noComments: 'Aún no hay comentarios.',
-    stars: '{{stars}} de 5 estrellas',
     reportComment: 'Denunciar el comentario de {{name}}',
     unavailable: {
       title: 'Este perfil no está disponible',

@@ -1,7 +1,7 @@
 import type { ListingCard } from '@porchplate/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { typedOriginChanged } from '../../store/preferencesSlice';
 import { sessionEnded } from '../../store/sessionSlice';
-import { typedOriginChanged } from './discoverSearchSlice';
 
 /** The last Discover result, without its origin, so that it also shows after the position changes. */
 export interface DiscoverCache {

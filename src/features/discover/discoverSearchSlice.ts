@@ -1,20 +1,14 @@
-import {
-  calculateDistanceMeters,
-  type Coordinates,
-  type GeocodeResult,
-  type PickupTimeFilter,
-} from '@porchplate/contract';
+import { calculateDistanceMeters, type Coordinates, type PickupTimeFilter } from '@porchplate/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Preferences } from '../../store/preferencesSlice';
 import { sessionEnded } from '../../store/sessionSlice';
 
 /** A smaller move is within the noise of a position, and would only restart the search. */
 const MIN_POSITION_CHANGE_METERS = 100;
 
-/** Held in memory only: the customer's location is never stored. */
+/** Held in memory only: the device's position is never stored. */
 interface DiscoverSearch {
   position: Coordinates | null;
-  /** Takes precedence over position. */
-  typedOrigin: GeocodeResult | null;
   pickupTime: PickupTimeFilter | null;
   query: string;
   /** Each increment empties the search field, which holds its own text. */
@@ -23,7 +17,6 @@ interface DiscoverSearch {
 
 const initialState: DiscoverSearch = {
   position: null,
-  typedOrigin: null,
   pickupTime: null,
   query: '',
   queryResetCount: 0,
@@ -37,9 +30,6 @@ export const discoverSearchSlice = createSlice({
       if (!state.position || calculateDistanceMeters(state.position, payload) >= MIN_POSITION_CHANGE_METERS) {
         state.position = { lat: payload.lat, lng: payload.lng };
       }
-    },
-    typedOriginChanged(state, { payload }: PayloadAction<GeocodeResult | null>) {
-      state.typedOrigin = payload;
     },
     pickupTimeChanged(state, { payload }: PayloadAction<PickupTimeFilter | null>) {
       state.pickupTime = payload;
@@ -55,11 +45,10 @@ export const discoverSearchSlice = createSlice({
   extraReducers: builder => {
     builder.addCase(sessionEnded, () => initialState);
   },
-  selectors: {
-    selectOrigin: (state): Coordinates | null => state.typedOrigin ?? state.position,
-  },
 });
 
-export const { positionReceived, typedOriginChanged, pickupTimeChanged, queryChanged, queryReset } =
-  discoverSearchSlice.actions;
-export const { selectOrigin } = discoverSearchSlice.selectors;
+export const { positionReceived, pickupTimeChanged, queryChanged, queryReset } = discoverSearchSlice.actions;
+
+export function selectOrigin(state: { discoverSearch: DiscoverSearch; preferences: Preferences }): Coordinates | null {
+  return state.preferences.typedOrigin ?? state.discoverSearch.position;
+}

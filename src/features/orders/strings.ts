@@ -25,7 +25,7 @@ export const es: typeof en = {
   title: 'Mis pedidos',
   active: 'Activos',
   past: 'Anteriores',
-  pickupCode: 'Código de recogida',
+  pickupCode: 'Código',
   awaitingAnswer: 'Esperando a que {{name}} acepte',
   reviewHandoff: 'Revisar y confirmar',
   chat: 'Chat',

@@ -4,6 +4,7 @@ import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useListMessagesInfiniteQuery } from '../../../api/messages';
+import { listPageItems } from '../../../api/pages';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -34,7 +35,7 @@ export function MessageList({ order, otherPartyName, isChatOpen }: MessageListPr
   const [selectedMessage, setSelectedMessage] = useState<Message>();
   const query = useListMessagesInfiniteQuery(order.id);
   const outbox = useAppSelector(state => state.outbox);
-  const messages = useMemo(() => query.currentData?.pages.flatMap(page => page.items) ?? [], [query.currentData]);
+  const messages = useMemo(() => listPageItems(query.currentData), [query.currentData]);
   const rows = useMemo(
     () =>
       buildChatRows(

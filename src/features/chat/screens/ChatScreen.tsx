@@ -11,7 +11,7 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useOrder } from '../../../hooks/useOrder';
 import { useUserName } from '../../../hooks/useUserName';
 import type { ScreenProps } from '../../../navigation/types';
-import { getOrderRole, getOtherParty } from '../../tracking/orderParties';
+import { getOrderRole, getOtherParty } from '../../orders/orderParties';
 import { ChatSkeleton } from '../components/ChatSkeleton';
 import { MessageComposer } from '../components/MessageComposer';
 import { MessageList } from '../components/MessageList';

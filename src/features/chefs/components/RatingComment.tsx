@@ -3,15 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useUserName } from '../../../hooks/useUserName';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { SPACING } from '../../../theme';
-
-const STAR_VALUES = [1, 2, 3, 4, 5];
+import { Stars } from '../../ratings/components/Stars';
 
 export function RatingComment({ rating }: { rating: Rating }): ReactElement {
   const { t } = useTranslation();
@@ -24,16 +22,7 @@ export function RatingComment({ rating }: { rating: Rating }): ReactElement {
       <Column isFlexible gap="xs" style={styles.texts}>
         <Row isWrapping>
           <Text variant="labelStrong">{name}</Text>
-          <Row
-            accessible
-            role="img"
-            aria-label={t('chefs.profile.stars', { stars: rating.stars })}
-            style={styles.stars}
-          >
-            {STAR_VALUES.map(value => (
-              <Icon key={value} name={value <= rating.stars ? 'star' : 'star-outline'} size={16} color="star" />
-            ))}
-          </Row>
+          <Stars stars={rating.stars} size={16} />
         </Row>
         <Text>{rating.comment}</Text>
         <Text variant="caption" color="textMuted">
@@ -52,5 +41,4 @@ export function RatingComment({ rating }: { rating: Rating }): ReactElement {
 const styles = StyleSheet.create({
   row: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
   texts: { paddingVertical: SPACING.md },
-  stars: { gap: 0 },
 });

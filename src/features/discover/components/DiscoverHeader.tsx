@@ -30,7 +30,7 @@ function OriginButton({ hasLocationProblem }: Pick<DiscoverHeaderProps, 'hasLoca
   const { t } = useTranslation();
   const navigation = useNavigation();
   const position = useAppSelector(state => state.discoverSearch.position);
-  const typedOrigin = useAppSelector(state => state.discoverSearch.typedOrigin);
+  const typedOrigin = useAppSelector(state => state.preferences.typedOrigin);
   const { currentData: positionName } = useReverseGeocodeQuery(position && !typedOrigin ? position : skipToken);
   const defaultLabel = t(hasLocationProblem ? 'discover.header.noOrigin' : 'discover.header.currentPosition');
   const label = typedOrigin?.label ?? positionName?.label ?? defaultLabel;
@@ -65,7 +65,14 @@ function DishSearchField(): ReactElement {
     dispatch(queryChanged(query));
   }, [dispatch, query]);
 
-  return <SearchField label={t('discover.header.search')} value={text} onChangeText={setText} />;
+  return (
+    <SearchField
+      label={t('discover.header.search')}
+      value={text}
+      onChangeText={setText}
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+    />
+  );
 }
 
 export function DiscoverHeader({ hasLocationProblem, isMapShown, onToggleMap }: DiscoverHeaderProps): ReactElement {

@@ -12,8 +12,8 @@ import { NoResults } from './NoResults';
 
 /** A new key scrolls the list to its top. It changes with the user's choices, not with the device's position. */
 function selectSearchKey({ discoverSearch, preferences }: RootState): string {
-  const { typedOrigin, pickupTime, query } = discoverSearch;
-  const { maxDistanceKm, dietaryTags, excludedAllergens } = preferences;
+  const { pickupTime, query } = discoverSearch;
+  const { typedOrigin, maxDistanceKm, dietaryTags, excludedAllergens } = preferences;
   return JSON.stringify([typedOrigin, pickupTime, query, maxDistanceKm, dietaryTags, excludedAllergens]);
 }
 

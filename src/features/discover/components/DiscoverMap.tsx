@@ -2,6 +2,7 @@ import { formatQueryCoordinates, type Coordinates } from '@porchplate/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { listPageItems } from '../../../api/pages';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { MapCamera, MapMarker } from '../../../services/mapTypes';
 import { useServices } from '../../../services/ServicesContext';
@@ -15,28 +16,29 @@ const MIN_SPAN_METERS = 1200;
 const HEIGHT_PER_FRAMED_MARKER = 56;
 const COLLAPSED_SHEET_RATIO = 0.36;
 /** The sheet's header and one row. */
-const MIN_COLLAPSED_SHEET_HEIGHT = 150;
+const MIN_COLLAPSED_SHEET_HEIGHT = 160;
 
 export function DiscoverMap({ origin, results }: { origin: Coordinates; results: DiscoverResults }): ReactElement {
   const { t } = useTranslation();
   const { MapView } = useServices();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatShortMoney } = useFormatters();
   const [containerHeight, setContainerHeight] = useState(0);
   const [selectedGroupId, setSelectedGroupId] = useState<string>();
 
-  const cards = results.currentData?.pages.flatMap(page => page.items) ?? [];
+  const cards = listPageItems(results.currentData);
   const groups = groupCardsByLocation(cards);
   const selectedGroup = groups.find(group => group.id === selectedGroupId);
   const sheetHeight = Math.max(MIN_COLLAPSED_SHEET_HEIGHT, Math.round(containerHeight * COLLAPSED_SHEET_RATIO));
 
   function createPriceMarker({ id, cards: groupCards, cheapestCard }: CardGroup): MapMarker {
     const price = formatMoney(cheapestCard.priceMinor, cheapestCard.currency);
+    const shortPrice = formatShortMoney(cheapestCard.priceMinor, cheapestCard.currency);
     const count = groupCards.length;
     return {
       id,
       kind: 'label',
       coordinates: cheapestCard.location,
-      text: count > 1 ? t('discover.map.groupMarker', { price }) : price,
+      text: count > 1 ? t('discover.map.groupMarker', { price: shortPrice }) : shortPrice,
       accessibilityLabel:
         count > 1
           ? t('discover.map.groupMarkerLabel', { count, price })

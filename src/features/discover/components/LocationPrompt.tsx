@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { useServices } from '../../../services/ServicesContext';
-import type { LocationProblem } from '../hooks/useDevicePosition';
+import type { LocationProblem } from '../hooks/usePositionRequest';
 
 interface LocationPromptProps {
   problem: LocationProblem;
@@ -17,17 +17,20 @@ export function LocationPrompt({ problem, onRequestPosition }: LocationPromptPro
   const navigation = useNavigation();
   const { permissions } = useServices();
 
-  const enterPlace = { label: t('discover.location.enterPlace'), onPress: () => navigation.navigate('OriginSearch') };
+  const originSearchAction = {
+    label: t('discover.location.enterPlace'),
+    onPress: () => navigation.navigate('OriginSearch'),
+  };
   const { primary, secondary } = {
     unrequested: {
       primary: { label: t('discover.location.useCurrent'), onPress: onRequestPosition },
-      secondary: enterPlace,
+      secondary: originSearchAction,
     },
     denied: {
-      primary: enterPlace,
+      primary: originSearchAction,
       secondary: { label: t('common.openSettings'), onPress: () => permissions.openSettings() },
     },
-    failed: { primary: enterPlace, secondary: { label: t('common.retry'), onPress: onRequestPosition } },
+    failed: { primary: originSearchAction, secondary: { label: t('common.retry'), onPress: onRequestPosition } },
   }[problem];
 
   return (

@@ -1,18 +1,23 @@
-import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ListingCard } from '@porchplate/contract';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ErrorState } from '../../../components/ErrorState';
 import { Column, Divider, Row } from '../../../components/Layout';
+import { ListingRow } from '../../../components/ListingRow';
+import { MapSheet } from '../../../components/MapSheet';
 import { RowListSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useUserName } from '../../../hooks/useUserName';
-import { createStyles, MIN_TARGET_SIZE, RADIUS, SCREEN_MARGIN, SHADOWS, SPACING } from '../../../theme';
-import { ListingRow } from '../../listings/components/ListingRow';
+import { MIN_TARGET_SIZE, SCREEN_MARGIN, SPACING } from '../../../theme';
 import { useCardDistance } from '../hooks/useCardDistance';
 import type { DiscoverResults } from '../hooks/useDiscoverResults';
 import { NoResults } from './NoResults';
+
+/** The header does not scroll, and must leave room for a row in the collapsed sheet. */
+const MAX_HEADER_FONT_SCALE = 1.3;
 
 interface MapResultSheetProps {
   results: DiscoverResults;
@@ -29,11 +34,10 @@ function ResultRow({ card }: { card: ListingCard }): ReactElement {
 
 function ResultHeader({ results, cards, onShowAll }: MapResultSheetProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const countKey = results.hasNextPage ? 'discover.map.partialResultCount' : 'discover.map.resultCount';
   return (
     <Row justify="space-between" style={styles.header}>
-      <Text variant="heading" role="heading" aria-live="polite">
+      <Text variant="heading" role="heading" aria-live="polite" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {t(onShowAll ? 'discover.map.selectedCount' : countKey, { count: cards.length })}
       </Text>
       {onShowAll && <Button variant="plain" size="small" label={t('discover.map.showAll')} onPress={onShowAll} />}
@@ -52,7 +56,6 @@ function ResultHeader({ results, cards, onShowAll }: MapResultSheetProps): React
 }
 
 function EmptyResults({ results }: { results: DiscoverResults }): ReactElement {
-  const styles = useStyles();
   if (results.currentData && results.filters) {
     return <NoResults filters={results.filters} />;
   }
@@ -68,20 +71,11 @@ function EmptyResults({ results }: { results: DiscoverResults }): ReactElement {
 
 export function MapResultSheet(props: MapResultSheetProps): ReactElement {
   const { results, cards, collapsedHeight } = props;
-  const styles = useStyles();
+  const snapPoints = useMemo(() => [collapsedHeight, '96%'], [collapsedHeight]);
   const hasNothingToMap = cards.length === 0 && !results.isFetching;
 
   return (
-    <BottomSheet
-      index={hasNothingToMap ? 1 : 0}
-      snapPoints={[collapsedHeight, '96%']}
-      enableDynamicSizing={false}
-      // The default makes the whole sheet one element, which hides the rows from VoiceOver.
-      accessible={false}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handleIndicator}
-      handleStyle={styles.handle}
-    >
+    <MapSheet index={hasNothingToMap ? 1 : 0} snapPoints={snapPoints}>
       {cards.length > 0 && <ResultHeader {...props} />}
       <BottomSheetFlatList
         data={cards}
@@ -91,20 +85,11 @@ export function MapResultSheet(props: MapResultSheetProps): ReactElement {
         ListEmptyComponent={<EmptyResults results={results} />}
         keyboardShouldPersistTaps="handled"
       />
-    </BottomSheet>
+    </MapSheet>
   );
 }
 
-const useStyles = createStyles(colors => ({
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.surface,
-    boxShadow: SHADOWS.floating,
-  },
-  handle: { paddingBottom: 0 },
-  handleIndicator: { width: 40, backgroundColor: colors.border },
+const styles = StyleSheet.create({
   header: { minHeight: MIN_TARGET_SIZE, paddingLeft: SCREEN_MARGIN, paddingRight: SPACING.xs },
   skeleton: { padding: SCREEN_MARGIN },
-}));
+});

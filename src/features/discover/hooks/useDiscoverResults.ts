@@ -2,6 +2,7 @@ import type { DiscoverFilters, ListingCard } from '@porchplate/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo } from 'react';
 import { useDiscoverListingsInfiniteQuery } from '../../../api/discover';
+import { listPageItems } from '../../../api/pages';
 import type { PagedQuery } from '../../../components/PagedList';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -57,7 +58,7 @@ export function useDiscoverResults(): DiscoverResults {
 
   useEffect(() => {
     if (cacheableData) {
-      dispatch(discoverCacheChanged({ cards: cacheableData.pages.flatMap(page => page.items) }));
+      dispatch(discoverCacheChanged({ cards: listPageItems(cacheableData) }));
     }
   }, [dispatch, cacheableData]);
 

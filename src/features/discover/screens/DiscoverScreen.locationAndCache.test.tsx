@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { preferencesChanged } from '../../../store/preferencesSlice';
-import { getLastSearchParams, pressButton, renderWithCards, serveCards } from '../../../testing/discover';
+import { preferencesChanged, typedOriginChanged } from '../../../store/preferencesSlice';
+import { pressButton } from '../../../testing/pressButton';
+import { getLastSearchParams, renderDiscoverScreen, serveCards } from '../../../testing/renderDiscoverScreen';
 import { buildListingCard, POSITION } from '../../../testing/factories';
 import { createFakePermissions } from '../../../testing/fakeServices';
 import { mockServer } from '../../../testing/mockServer';
 import { renderScreen } from '../../../testing/renderScreen';
 import { discoverCacheChanged } from '../discoverCacheSlice';
-import { typedOriginChanged } from '../discoverSearchSlice';
 import { DiscoverScreen } from './DiscoverScreen';
 
 describe('DiscoverScreen location', () => {
@@ -51,7 +51,7 @@ describe('DiscoverScreen location', () => {
   it('searches at a typed place', async () => {
     const typedOrigin = { label: 'Old Town', areaLabel: '', kind: 'neighbourhood', lat: 45, lng: -121 };
 
-    await renderWithCards([buildListingCard()], { actions: [typedOriginChanged(typedOrigin)] });
+    await renderDiscoverScreen([buildListingCard()], { actions: [typedOriginChanged(typedOrigin)] });
 
     expect(getLastSearchParams()).toMatchObject({ lat: 45, lng: -121 });
   });
@@ -61,7 +61,7 @@ describe('DiscoverScreen cache', () => {
   const fillCache = discoverCacheChanged({ cards: [buildListingCard()] });
 
   it('stores the result', async () => {
-    const { store } = await renderWithCards();
+    const { store } = await renderDiscoverScreen();
 
     expect(store.getState().discoverCache.cards.map(card => card.name)).toEqual(['Lasagne']);
   });

@@ -1,7 +1,8 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { DishPhoto } from '../../../components/DishPhoto';
 import { preferencesChanged } from '../../../store/preferencesSlice';
-import { getLastSearchParams, pressButton, renderWithCards, serveCards } from '../../../testing/discover';
+import { pressButton } from '../../../testing/pressButton';
+import { getLastSearchParams, renderDiscoverScreen, serveCards } from '../../../testing/renderDiscoverScreen';
 import { buildListingCard, buildPage, buildUserSummary } from '../../../testing/factories';
 import { mockServer } from '../../../testing/mockServer';
 import { renderScreen } from '../../../testing/renderScreen';
@@ -18,14 +19,14 @@ async function openMap() {
 
 describe('DiscoverScreen cards', () => {
   it('shows the facts of a dish', async () => {
-    await renderWithCards([buildListingCard({ chef: buildUserSummary({ rating: { average: 4.9, count: 86 } }) })]);
+    await renderDiscoverScreen([buildListingCard({ chef: buildUserSummary({ rating: { average: 4.9, count: 86 } }) })]);
 
     const texts = ['$12.50', 'Priya', '4.9 (86)', 'About 1.1 km', 'Today, 5:30–7:00 PM', '5 left'];
     expect(texts.filter(text => !screen.queryByText(text))).toEqual([]);
   });
 
   it('opens a dish', async () => {
-    const { getCurrentRoute } = await renderWithCards();
+    const { getCurrentRoute } = await renderDiscoverScreen();
 
     await userEvent.press(screen.getByText('Lasagne'));
 
@@ -60,7 +61,7 @@ describe('DiscoverScreen cards', () => {
 
 describe('DiscoverScreen filters', () => {
   it('sends the typed search without surrounding spaces', async () => {
-    await renderWithCards();
+    await renderDiscoverScreen();
 
     fireEvent.changeText(screen.getByLabelText('Search dishes or chefs'), ' pho ');
 
@@ -68,7 +69,7 @@ describe('DiscoverScreen filters', () => {
   });
 
   it('renders no card again while the user types', async () => {
-    await renderWithCards();
+    await renderDiscoverScreen();
     expect(DishPhoto).toHaveBeenCalled();
     DishPhoto.mockClear();
 
@@ -78,7 +79,7 @@ describe('DiscoverScreen filters', () => {
   });
 
   it('searches within the chosen distance', async () => {
-    await renderWithCards();
+    await renderDiscoverScreen();
     await pressButton('3 km');
 
     await userEvent.press(screen.getByRole('radio', { name: 'Within 10 km' }));
@@ -87,7 +88,7 @@ describe('DiscoverScreen filters', () => {
   });
 
   it('searches the chosen pickup time', async () => {
-    await renderWithCards();
+    await renderDiscoverScreen();
 
     await userEvent.press(screen.getByRole('checkbox', { name: 'Tomorrow' }));
 
@@ -95,7 +96,7 @@ describe('DiscoverScreen filters', () => {
   });
 
   it('adds an allergen to the remembered ones', async () => {
-    await renderWithCards([buildListingCard({ allergens: [] })], {
+    await renderDiscoverScreen([buildListingCard({ allergens: [] })], {
       actions: [preferencesChanged({ excludedAllergens: ['milk'] })],
     });
     await pressButton('Diet · 1');
@@ -146,7 +147,7 @@ describe('DiscoverScreen map', () => {
   ];
 
   it('draws one price marker for each location', async () => {
-    await renderWithCards(cards);
+    await renderDiscoverScreen(cards);
 
     await openMap();
 
@@ -156,8 +157,16 @@ describe('DiscoverScreen map', () => {
     ]);
   });
 
+  it('omits zero cents from a marker', async () => {
+    await renderDiscoverScreen(cards);
+
+    await openMap();
+
+    expect(screen.getByLabelText('2 dishes from $9.00')).toHaveTextContent('$9+');
+  });
+
   it('lists only the dishes of the selected marker', async () => {
-    await renderWithCards(cards);
+    await renderDiscoverScreen(cards);
     await openMap();
 
     await userEvent.press(screen.getByLabelText('2 dishes from $9.00'));

@@ -10,18 +10,18 @@ import { DiscoverMap } from '../components/DiscoverMap';
 import { FilterBar } from '../components/FilterBar';
 import { LocationPrompt } from '../components/LocationPrompt';
 import { selectOrigin } from '../discoverSearchSlice';
-import { useDevicePosition } from '../hooks/useDevicePosition';
 import { useDiscoverResults } from '../hooks/useDiscoverResults';
+import { usePositionRequest } from '../hooks/usePositionRequest';
 
 const ACTIVE_ORDER_BAR_SPACE = 72;
 
 export function DiscoverScreen(): ReactElement {
   const origin = useAppSelector(selectOrigin);
-  const hasTypedOrigin = useAppSelector(state => state.discoverSearch.typedOrigin !== null);
+  const hasTypedOrigin = useAppSelector(state => state.preferences.typedOrigin !== null);
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const results = useDiscoverResults();
-  const { isPermitted, problem, updatePosition, requestPosition } = useDevicePosition();
+  const { isPermitted, problem, updatePosition, requestPosition } = usePositionRequest();
   const [isMapShown, setIsMapShown] = useState(false);
 
   useEffect(() => {

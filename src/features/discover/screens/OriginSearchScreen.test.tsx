@@ -1,9 +1,10 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { typedOriginChanged } from '../../../store/preferencesSlice';
 import { buildPage } from '../../../testing/factories';
 import { createFakePermissions } from '../../../testing/fakeServices';
 import { mockServer } from '../../../testing/mockServer';
 import { renderScreen } from '../../../testing/renderScreen';
-import { positionReceived, selectOrigin, typedOriginChanged } from '../discoverSearchSlice';
+import { positionReceived, selectOrigin } from '../discoverSearchSlice';
 import { OriginSearchScreen } from './OriginSearchScreen';
 
 const PARK = { label: 'Founders Park', areaLabel: 'Old Town', kind: 'park', lat: 44.003, lng: -120.005 };

@@ -3,23 +3,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { Button } from '../../../components/Button';
+import { GeocodeSearch } from '../../../components/GeocodeSearch';
 import { Notice } from '../../../components/Notice';
 import { Screen, ScreenBody } from '../../../components/Screen';
 import { StackHeader } from '../../../components/ScreenHeader';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { GeocodeSearch } from '../components/GeocodeSearch';
-import { selectOrigin, typedOriginChanged } from '../discoverSearchSlice';
-import { useDevicePosition } from '../hooks/useDevicePosition';
+import { typedOriginChanged } from '../../../store/preferencesSlice';
+import { selectOrigin } from '../discoverSearchSlice';
+import { usePositionRequest } from '../hooks/usePositionRequest';
 
 export function OriginSearchScreen({ navigation }: ScreenProps<'OriginSearch'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { permissions } = useServices();
   const origin = useAppSelector(selectOrigin);
-  const currentTypedOrigin = useAppSelector(state => state.discoverSearch.typedOrigin);
-  const { problem, requestPosition } = useDevicePosition();
+  const currentTypedOrigin = useAppSelector(state => state.preferences.typedOrigin);
+  const { problem, requestPosition } = usePositionRequest();
 
   function applyOrigin(typedOrigin: GeocodeResult | null): void {
     // A change empties the offline cache, which only a new search fills again.

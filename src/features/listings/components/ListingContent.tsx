@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/Screen';
 import { FormTextField } from '../../../components/TextField';
@@ -18,11 +18,10 @@ export function ListingContent({ notice, ...draftOptions }: OrderDraftOptions & 
   const draft = useOrderDraft(draftOptions);
   const chefName = useUserName()(listing.chef);
   const isOwnListing = useCurrentUser().id === listing.chef.id;
-  const [isNoteFocused, setIsNoteFocused] = useState(false);
 
   return (
     <Screen>
-      <ListingLayout listing={listing} isLastFieldFocused={isNoteFocused}>
+      <ListingLayout listing={listing}>
         {notice}
         <ListingFacts listing={listing} />
         <WindowPicker listing={listing} draft={draft} />
@@ -34,8 +33,6 @@ export function ListingContent({ notice, ...draftOptions }: OrderDraftOptions & 
             name="note"
             label={t('listings.note.label', { name: chefName })}
             placeholder={t('listings.note.placeholder')}
-            onFocus={() => setIsNoteFocused(true)}
-            onEndEditing={() => setIsNoteFocused(false)}
             isOptional
             multiline
           />

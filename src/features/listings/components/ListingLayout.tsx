@@ -7,6 +7,7 @@ import { Column, Row } from '../../../components/Layout';
 import { LightStatusBar } from '../../../components/LightStatusBar';
 import { BackButton } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
+import { useScrollToFocusedInput } from '../../../hooks/useScrollToFocusedInput';
 import { createStyles, RADIUS, SCREEN_MARGIN, SPACING } from '../../../theme';
 import { SafetyMenu } from '../../chefs/components/SafetyMenu';
 import type { ListingView } from '../hooks/useListing';
@@ -17,19 +18,19 @@ const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface ListingLayoutProps {
   listing: ListingView;
-  /** Keeps the end of the content in view when the keyboard shrinks the scroll view. */
-  isLastFieldFocused: boolean;
   children: ReactNode;
 }
 
 /** The photo with the content sliding over it, under a top bar that turns solid once the photo has scrolled away. */
-export function ListingLayout({ listing, isLastFieldFocused, children }: ListingLayoutProps): ReactElement {
+export function ListingLayout({ listing, children }: ListingLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
   const [isPhotoVisible, setIsPhotoVisible] = useState(true);
   const photoHeight = Math.round(useWindowDimensions().height * PHOTO_HEIGHT_RATIO) + insets.top;
   const photoScrollDistance = photoHeight - RADIUS.sheet - TOP_BAR_HEIGHT - insets.top;
+
+  useScrollToFocusedInput(scrollViewRef);
 
   return (
     <View style={styles.container}>
@@ -66,7 +67,6 @@ export function ListingLayout({ listing, isLastFieldFocused, children }: Listing
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={event => setIsPhotoVisible(event.nativeEvent.contentOffset.y < photoScrollDistance)}
-        onLayout={() => isLastFieldFocused && scrollViewRef.current?.scrollToEnd()}
       >
         <DishPhoto name={listing.name} photoUrl={listing.photoUrl} size="full" height={photoHeight} />
         <Column gap="xl" style={styles.content}>

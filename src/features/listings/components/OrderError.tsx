@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListOrdersInfiniteQuery } from '../../../api/orders';
+import { listPageItems } from '../../../api/pages';
 import { toRequestError } from '../../../api/requestError';
 import { Notice } from '../../../components/Notice';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
@@ -12,7 +13,7 @@ export function OrderError({ error, windowId }: { error: unknown; windowId: stri
   const message = useErrorMessage()(error);
   const { code } = toRequestError(error);
   const { data: activeOrders } = useListOrdersInfiniteQuery({ role: 'customer', state: 'active' });
-  const existingOrder = activeOrders?.pages.flatMap(page => page.items).find(order => order.windowId === windowId);
+  const existingOrder = listPageItems(activeOrders).find(order => order.windowId === windowId);
 
   // The server may have stored the order and only the response was lost.
   if (code === 'network_error' && existingOrder) {

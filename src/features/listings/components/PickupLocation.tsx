@@ -1,8 +1,9 @@
-import { formatQueryCoordinates, LIMITS, type VisibleLocation } from '@porchplate/contract';
+import { formatQueryCoordinates, type VisibleLocation } from '@porchplate/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../../components/Layout';
+import { AREA_RADIUS_METERS } from '../../../components/map/approximateArea';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { useUserName } from '../../../hooks/useUserName';
@@ -10,8 +11,6 @@ import { useServices } from '../../../services/ServicesContext';
 import { RADIUS, SPACING } from '../../../theme';
 import type { ListingView } from '../hooks/useListing';
 
-/** Half of the grid cell's diagonal, so that the circle covers every possible pin. */
-const AREA_RADIUS_METERS = Math.ceil(LIMITS.approximateCellSizeMeters * Math.SQRT1_2);
 const EXACT_SPAN_METERS = 250;
 
 export function PickupLocation({

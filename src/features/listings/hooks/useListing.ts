@@ -1,6 +1,7 @@
 import type { Listing, ListingCard, ListingSummary } from '@porchplate/contract';
 import { discoverApi } from '../../../api/discover';
 import { useGetListingQuery } from '../../../api/listings';
+import { listPageItems } from '../../../api/pages';
 import type { RootState } from '../../../store';
 import { useAppSelector } from '../../../store/hooks';
 
@@ -20,8 +21,7 @@ interface ListingQuery {
 function findCard(state: RootState, listingId: string): ListingCard | undefined {
   const searchedCards = discoverApi.util
     .selectCachedArgsForQuery(state, 'discoverListings')
-    .flatMap(filters => discoverApi.endpoints.discoverListings.select(filters)(state).data?.pages ?? [])
-    .flatMap(page => page.items);
+    .flatMap(filters => listPageItems(discoverApi.endpoints.discoverListings.select(filters)(state).data));
   return [...state.discoverCache.cards, ...searchedCards].find(card => card.id === listingId);
 }
 

@@ -40,8 +40,6 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>): Re
 
   return (
     <ListingContent
-      // A notification can open another listing in this same route.
-      key={listingId}
       listing={listing}
       isLoaded={isLoaded}
       preferredWindowId={cardWindowId}

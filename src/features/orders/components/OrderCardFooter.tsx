@@ -38,7 +38,8 @@ function ActiveFooter({ order }: { order: Order }): ReactElement {
   return (
     <Row justify="space-between" isWrapping>
       {AWAITING_HANDOFF_STATUSES.includes(order.status) ? (
-        <Column accessible>
+        // The spaces make a screen reader spell the code.
+        <Column accessible aria-label={`${t('orders.pickupCode')} ${Array.from(order.pickupCode).join(' ')}`}>
           <Text variant="caption" color="textMuted">
             {t('orders.pickupCode')}
           </Text>

@@ -9,6 +9,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useUserName } from '../../../hooks/useUserName';
 import type { PermissionStatus } from '../../../services/types';
 import { createStyles, RADIUS, SPACING } from '../../../theme';
+import { getOtherParty } from '../../orders/orderParties';
 import { useLiveShare } from '../hooks/useLiveShare';
 import { findShare } from '../liveShare';
 import { ActiveShareCard } from './ActiveShareCard';
@@ -28,7 +29,7 @@ export function OwnShareControl({ order, role, permission }: OwnShareControlProp
   const isOnline = useIsOnline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const share = useLiveShare(findShare(order, order[role].id));
-  const recipientName = useUserName()(role === 'chef' ? order.customer : order.chef);
+  const recipientName = useUserName()(getOtherParty(order, role));
   const isDenied = permission.status === 'blocked';
   const isDisabled = isDenied || !isOnline;
 

@@ -5,6 +5,7 @@ import { useCreateShareMutation } from '../../../api/shares';
 import { Button } from '../../../components/Button';
 import { Icon, type IconName } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
+import { OfflineNote } from '../../../components/OfflineNote';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
@@ -50,12 +51,15 @@ export function StartShareSheet({
   const expiryTimeMs = useNow(CLOCK_INTERVAL_MS).getTime() + durationMinutes * 60_000;
 
   const footer = (
-    <Button
-      icon="access-point"
-      label={t('shares.start.confirm', { time: formatTime(expiryTimeMs, timeZone) })}
-      onPress={() => createShare({ orderId, durationMinutes, travelMode }).unwrap().then(onClose, showError)}
-      requiresConnection
-    />
+    <>
+      <Button
+        icon="access-point"
+        label={t('shares.start.confirm', { time: formatTime(expiryTimeMs, timeZone) })}
+        onPress={() => createShare({ orderId, durationMinutes, travelMode }).unwrap().then(onClose, showError)}
+        requiresConnection
+      />
+      <OfflineNote />
+    </>
   );
 
   return (

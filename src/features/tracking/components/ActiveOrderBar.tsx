@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListOrdersInfiniteQuery } from '../../../api/orders';
+import { listPageItems } from '../../../api/pages';
 import { DishPhoto } from '../../../components/DishPhoto';
 import { Icon } from '../../../components/Icon';
 import { Column } from '../../../components/Layout';
@@ -48,7 +49,7 @@ function OrderBar({ order }: { order: Order }): ReactElement {
 /** Floats over the bottom of its parent, and opens the order that is ready, or else the soonest active one. */
 export function ActiveOrderBar(): ReactElement | null {
   const { data } = useListOrdersInfiniteQuery({ role: 'customer', state: 'active' });
-  const orders = data?.pages.flatMap(page => page.items) ?? [];
+  const orders = listPageItems(data);
   const order = orders.find(({ status }) => status === 'ready') ?? orders[0];
   return order ? <OrderBar order={order} /> : null;
 }

@@ -7,13 +7,14 @@ import { useChangeOrderMutation } from '../../../api/orders';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { Row } from '../../../components/Layout';
+import { OfflineNote } from '../../../components/OfflineNote';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { FormTextField } from '../../../components/TextField';
 import { useErrorToast } from '../../../hooks/useErrorMessage';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useUserName } from '../../../hooks/useUserName';
-import { getOtherParty } from '../orderParties';
+import { getOtherParty } from '../../orders/orderParties';
 
 const cancellationFormSchema = z.object({ reason: reasonSchema });
 
@@ -52,6 +53,7 @@ export function CancelOrderSheet({ order, role, isOpen, onClose }: CancelOrderSh
         requiresConnection
       />
       {!isReasonRequired && <Button variant="secondary" label={t('tracking.cancel.keep')} onPress={onClose} />}
+      <OfflineNote />
     </>
   );
 

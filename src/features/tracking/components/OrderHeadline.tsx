@@ -9,8 +9,9 @@ const DISPLAY_TITLE_MAX_LENGTH = 19;
 const DISPLAY_TITLE_MIN_WIDTH = 375;
 
 export function OrderHeadline({ headline, pickupCode }: { headline: Headline; pickupCode?: string }): ReactElement {
-  const { width } = useWindowDimensions();
-  const isDisplayTitle = width >= DISPLAY_TITLE_MIN_WIDTH && headline.title.length <= DISPLAY_TITLE_MAX_LENGTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isDisplayTitle =
+    width / fontScale >= DISPLAY_TITLE_MIN_WIDTH && headline.title.length <= DISPLAY_TITLE_MAX_LENGTH;
 
   return (
     <Row align="flex-start" isWrapping>

@@ -1,18 +1,17 @@
-import { LIMITS, type Coordinates, type Order, type OrderRole } from '@porchplate/contract';
+import type { Coordinates, Order, OrderRole } from '@porchplate/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AREA_RADIUS_METERS } from '../../../components/map/approximateArea';
 import { useUserName } from '../../../hooks/useUserName';
 import type { MapCamera, MapMarker, MapViewProps } from '../../../services/mapTypes';
 import { useServices } from '../../../services/ServicesContext';
 import { useLiveShare } from '../../shares/hooks/useLiveShare';
 import { findShare } from '../../shares/liveShare';
 import type { Trip } from '../hooks/useTrip';
-import { getOtherParty } from '../orderParties';
+import { getOtherParty } from '../../orders/orderParties';
 
 const MIN_SPAN_METERS = 250;
-/** The circle that encloses the point's grid cell. */
-const AREA_RADIUS_METERS = LIMITS.approximateCellSizeMeters / Math.SQRT2;
 
 interface OrderMapProps {
   order: Order;

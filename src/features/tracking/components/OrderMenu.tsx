@@ -1,12 +1,12 @@
 import type { Order, OrderRole } from '@porchplate/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
-import { IconButton } from '../../../components/IconButton';
+import type { SheetAction } from '../../../components/ActionSheet';
+import { MenuButton } from '../../../components/MenuButton';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useSafetyActions } from '../../safety/useSafetyActions';
-import { getOtherParty } from '../orderParties';
+import { useSafetyActions } from '../../safety/hooks/useSafetyActions';
+import { getOtherParty } from '../../orders/orderParties';
 
 interface OrderMenuProps {
   order: Order;
@@ -20,7 +20,6 @@ export function OrderMenu({ order, role, isFloating, onCancel }: OrderMenuProps)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const [isOpen, setIsOpen] = useState(false);
   const safetyActions = useSafetyActions({ type: 'order', id: order.id, user: getOtherParty(order, role) });
 
   const actions: (SheetAction | false)[] = [
@@ -35,25 +34,11 @@ export function OrderMenu({ order, role, isFloating, onCancel }: OrderMenuProps)
       icon: 'close-circle-outline',
       label: t('tracking.cancel.action'),
       isDestructive: true,
+      description: isOnline ? undefined : t('common.connection.required'),
       isDisabled: !isOnline,
       onPress: onCancel,
     },
   ];
 
-  return (
-    <>
-      <IconButton
-        icon="dots-horizontal"
-        label={t('common.moreOptions')}
-        variant={isFloating ? 'floating' : 'plain'}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        isOpen={isOpen}
-        title={t('tracking.menu.title')}
-        actions={actions}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
+  return <MenuButton title={t('tracking.menu.title')} actions={actions} isFloating={isFloating} />;
 }

@@ -7,12 +7,14 @@ import { useChangeOrderMutation } from '../../../api/orders';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
 import { useErrorToast } from '../../../hooks/useErrorMessage';
+import { useSwitchMode } from '../../../hooks/useMode';
 
 /** The customer's actions from the handoff on, and on a closed order. */
 export function OutcomeActions({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showError = useErrorToast();
+  const switchMode = useSwitchMode();
   const [changeOrder] = useChangeOrderMutation();
   const { id: orderId, status, listingId, quantity } = order;
 
@@ -40,7 +42,8 @@ export function OutcomeActions({ order }: { order: Order }): ReactElement {
     return (
       <Button
         label={t('tracking.actions.findDish')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true })}
+        // The Inbox also opens this screen in chef mode, which has no Discover tab.
+        onPress={() => switchMode('customer')}
       />
     );
   }

@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { useUserName } from '../../../hooks/useUserName';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { ArrivalTag } from '../../shares/components/ArrivalTag';
-import { getOtherParty } from '../orderParties';
+import { getOtherParty } from '../../orders/orderParties';
 
 /** The other party of the order, and the way to their chat. */
 export function PartyRow({ order, role }: { order: Order; role: OrderRole }): ReactElement {

@@ -51,7 +51,9 @@ export function TravelModeSwitch({ trip }: { trip: Trip }): ReactElement {
 const useStyles = createStyles(colors => ({
   track: {
     flexShrink: 1,
-    padding: SPACING.xs,
+    padding: SPACING.xs - 1,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.floating,

@@ -18,26 +18,26 @@ export function useCheckIn(order: Order, trip: Trip): () => Promise<void> {
   const showError = useErrorToast();
   const [changeOrder] = useChangeOrderMutation();
 
-  function listDoubts(): string[] {
-    const doubts: string[] = [];
+  function listWarnings(): string[] {
+    const warnings: string[] = [];
     if (trip.straightLineMeters === undefined) {
-      doubts.push(t('tracking.checkIn.unknownPosition'));
+      warnings.push(t('tracking.checkIn.unknownPosition'));
     } else if (!trip.isAtDestination) {
-      doubts.push(t('tracking.checkIn.far', { distance: formatDistance(trip.straightLineMeters) }));
+      warnings.push(t('tracking.checkIn.far', { distance: formatDistance(trip.straightLineMeters) }));
     }
     if (clock.now() < new Date(order.startsAt)) {
-      doubts.push(t('tracking.checkIn.early', { pickupTime: formatWindow(order, order.timeZone) }));
+      warnings.push(t('tracking.checkIn.early', { pickupTime: formatWindow(order, order.timeZone) }));
     }
-    return doubts;
+    return warnings;
   }
 
   return async () => {
-    const doubts = listDoubts();
+    const warnings = listWarnings();
     const isConfirmed =
-      doubts.length === 0 ||
+      warnings.length === 0 ||
       (await confirm({
         title: t('tracking.checkIn.title'),
-        message: [...doubts, t('tracking.checkIn.effect', { name })].join(' '),
+        message: [...warnings, t('tracking.checkIn.effect', { name })].join(' '),
         confirmLabel: t('tracking.checkIn.confirm'),
         cancelLabel: t('tracking.checkIn.cancel'),
       }));

@@ -2,7 +2,7 @@ import { systemCancellationReasonSchema, type Order, type OrderRole } from '@por
 import { useTranslation } from 'react-i18next';
 import { useUserName } from '../../../hooks/useUserName';
 import { useFormatters } from '../../../i18n/useFormatters';
-import { getOtherParty } from '../orderParties';
+import { getOtherParty } from '../../orders/orderParties';
 import { useReadinessText } from './useReadinessText';
 
 export interface Headline {

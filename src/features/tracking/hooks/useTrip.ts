@@ -13,9 +13,9 @@ import { useGetRouteQuery } from '../../../api/routing';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useAppSelector } from '../../../store/hooks';
 import { isAtPickupPoint } from '../tripTiming';
-import { useDevicePosition } from './useDevicePosition';
+import { usePositionWatch } from './usePositionWatch';
 
-/** The customer's way to the pin. */
+/** The customer's route to the pin. */
 export interface Trip {
   mode: TravelMode;
   /** Set from acceptance until the handoff, unless the point is revoked. */
@@ -33,7 +33,7 @@ export function useTrip(order: Order, isLocationGranted: boolean): Trip {
   const language = useLanguage();
   const pin = AWAITING_HANDOFF_STATUSES.includes(order.status) ? order.pickupLocation : null;
   const destination = pin ? { lat: pin.lat, lng: pin.lng } : undefined;
-  const { position, isUnavailable } = useDevicePosition(isLocationGranted && destination !== undefined);
+  const { position, isUnavailable } = usePositionWatch(isLocationGranted && destination !== undefined);
   const isAtDestination = position !== undefined && isAtPickupPoint(order, position);
   const { currentData, error } = useGetRouteQuery(
     destination && position && !isAtDestination ? { destination, mode, language } : skipToken,

@@ -2,7 +2,8 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { NOW, PIN } from '../../../testing/factories';
 import { createFakePermissions } from '../../../testing/fakeServices';
 import { listRequestBodies, mockServer } from '../../../testing/mockServer';
-import { pressButton, renderOrderScreen } from '../../../testing/renderOrderScreen';
+import { pressButton } from '../../../testing/pressButton';
+import { renderOrderScreen } from '../../../testing/renderOrderScreen';
 import { buildRoute, buildShare, createGeolocationAt } from '../../../testing/trackingFactories';
 
 const NEAR_PIN = { lat: 44.008, lng: -120, accuracyMeters: 10 };
@@ -51,6 +52,16 @@ describe('route', () => {
     await act(() => jest.advanceTimersByTimeAsync(61_000));
 
     expect(listRouteRequests().map(request => request.params.from)).toEqual(['44,-120', '44.002,-120']);
+  });
+
+  it('stops watching the position under another screen', async () => {
+    const { services } = await renderOrderScreen({ checkedInAt: NOW.toISOString() });
+    await screen.findByRole('radio', { name: 'Walk, 18 min' });
+    const [{ value: unsubscribe }] = services.geolocation.watchPosition.mock.results;
+
+    await pressButton(/^Message/);
+
+    expect(unsubscribe).toHaveBeenCalledTimes(1);
   });
 
   it('shows the straight-line distance when routing fails', async () => {

@@ -12,7 +12,7 @@ import { ChefOrderView } from '../components/ChefOrderView';
 import { CustomerOrderView } from '../components/CustomerOrderView';
 import { OrderSkeleton } from '../components/OrderSkeleton';
 import { StatusFeedback } from '../components/StatusFeedback';
-import { getOrderRole } from '../orderParties';
+import { getOrderRole } from '../../orders/orderParties';
 
 export function OrderScreen({ route, navigation }: ScreenProps<'Order'>): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { positionReceived } from '../discoverSearchSlice';
 
 export type LocationProblem = 'unrequested' | 'denied' | 'failed';
 
-interface DevicePosition {
+interface PositionRequest {
   isPermitted: boolean;
   problem: LocationProblem | undefined;
   /** Stores the position without prompting. Resolves to whether one arrived. */
@@ -15,7 +15,8 @@ interface DevicePosition {
   requestPosition(): Promise<boolean>;
 }
 
-export function useDevicePosition(): DevicePosition {
+/** Reads the device's position once for each call, as Discover's origin. */
+export function usePositionRequest(): PositionRequest {
   const dispatch = useAppDispatch();
   const { geolocation } = useServices();
   const { status, request } = usePermission('location');

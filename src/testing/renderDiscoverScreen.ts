@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { DiscoverScreen } from '../features/discover/screens/DiscoverScreen';
 import { buildListingCard, buildPage } from './factories';
 import { mockServer } from './mockServer';
@@ -16,11 +16,7 @@ export function getLastSearchParams() {
   return mockServer.history.get.findLast(request => request.url === '/listings')?.params;
 }
 
-export function pressButton(name) {
-  return screen.findByRole('button', { name }).then(button => userEvent.press(button));
-}
-
-export async function renderWithCards(cards = [buildListingCard()], options = {}) {
+export async function renderDiscoverScreen(cards = [buildListingCard()], options = {}) {
   serveCards(cards);
   const rendered = renderScreen(DiscoverScreen, options);
   await screen.findByText(cards[0].name);

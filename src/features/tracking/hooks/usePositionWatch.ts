@@ -1,11 +1,12 @@
 import { calculateDistanceMeters, type Position } from '@porchplate/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useServices } from '../../../services/ServicesContext';
 
 const MIN_CHANGE_METERS = 5;
 const POSITION_TIMEOUT_MS = 15_000;
 
-interface DevicePosition {
+interface PositionWatch {
   position?: Position;
   /** True after an error, or after POSITION_TIMEOUT_MS without a first position. */
   isUnavailable: boolean;
@@ -18,14 +19,18 @@ function isSamePosition(previous: Position, next: Position): boolean {
   );
 }
 
-/** Watches the position while isEnabled. The jitter of a device at rest causes no render. */
-export function useDevicePosition(isEnabled: boolean): DevicePosition {
+/**
+ * Watches the position while isEnabled. The jitter of a device at rest causes no render.
+ * Under another screen the watch stops, to save the battery, and the last position stays.
+ */
+export function usePositionWatch(isEnabled: boolean): PositionWatch {
   const { geolocation } = useServices();
+  const isWatching = useIsFocused() && isEnabled;
   const [position, setPosition] = useState<Position>();
   const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
-    if (!isEnabled) {
+    if (!isWatching) {
       return;
     }
     const timeoutTimer = setTimeout(() => setHasFailed(true), POSITION_TIMEOUT_MS);
@@ -40,7 +45,7 @@ export function useDevicePosition(isEnabled: boolean): DevicePosition {
       clearTimeout(timeoutTimer);
       unsubscribe();
     };
-  }, [geolocation, isEnabled]);
+  }, [geolocation, isWatching]);
 
   return isEnabled ? { position, isUnavailable: hasFailed && !position } : { isUnavailable: false };
 }

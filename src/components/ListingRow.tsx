@@ -2,12 +2,12 @@ import type { ListingSummary, PickupWindow } from '@porchplate/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { DishPhoto } from '../../../components/DishPhoto';
-import { Column, Row } from '../../../components/Layout';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { useFormatters } from '../../../i18n/useFormatters';
-import { SPACING } from '../../../theme';
+import { DishPhoto } from './DishPhoto';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useFormatters } from '../i18n/useFormatters';
+import { SPACING } from '../theme';
 
 interface ListingRowProps {
   listing: ListingSummary;

@@ -1,1 +1,0 @@
-export { useSafetyActions } from './hooks/useSafetyActions';
