@@ -20,6 +20,28 @@ test('sign-in', async ({ openApp }) => {
   await captureState(page, 'code-entry-invalid');
 });
 
+test('an expired session', async ({ server, openApp, advanceMinutes }) => {
+  const user = await server.createUser();
+  await advanceMinutes(91 * 24 * 60);
+
+  const page = await openApp(user);
+
+  await expect(getText(page, /^Your session has ended/)).toBeVisible();
+  await captureState(page, 'sign-in-expired');
+});
+
+test('a crash on a malformed response', async ({ server, openApp }) => {
+  const page = await openApp(await server.createUser());
+  await page.route(/notifications$/, async route =>
+    route.fulfill({ response: await route.fetch(), json: { items: [{ id: 'malformed' }], nextCursor: null } }),
+  );
+
+  await openTab(page, 'Inbox');
+
+  await expect(getText(page, 'Something went wrong')).toBeVisible();
+  await captureState(page, 'crash');
+});
+
 test('inbox', async ({ server, openApp }) => {
   await server.seed();
   const page = await openApp(await server.signInDemoUser('Sam'));

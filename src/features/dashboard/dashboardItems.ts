@@ -13,7 +13,7 @@ type ItemContent =
   | { type: 'requestHeader'; requestCount: number }
   /** The requests of one pickup slot, which one tap accepts. */
   | { type: 'requestGroup'; orders: [Order, ...Order[]] }
-  | { type: 'slotHeader'; slot: PickupSlot }
+  | { type: 'slotHeader'; slot: PickupSlot; date: string }
   | { type: 'order'; order: Order }
   | { type: 'moreRequests' | 'finishedOrders'; orderCount: number };
 
@@ -92,8 +92,12 @@ function buildRequestCard(requests: Order[], { searchText, expandedKeys }: ItemO
     : [];
 }
 
-function buildSlotCard(slot: PickupSlot, { searchText, expandedKeys, arrivingOrderIds }: ItemOptions): KeyedItem[] {
-  const header: KeyedItem = { type: 'slotHeader', key: `slotHeader ${getSlotKey(slot)}`, slot };
+function buildSlotCard(
+  slot: PickupSlot,
+  date: string,
+  { searchText, expandedKeys, arrivingOrderIds }: ItemOptions,
+): KeyedItem[] {
+  const header: KeyedItem = { type: 'slotHeader', key: `slotHeader ${getSlotKey(slot)}`, slot, date };
   const expanderKey = `finishedOrders ${getSlotKey(slot)}`;
   const arrivingOrders = arrivingOrderIds.flatMap(id => slot.orders.find(order => order.id === id) ?? []);
   const awaitingOrders = [
@@ -127,7 +131,9 @@ function sortSlots(slots: PickupSlot[], arrivingOrderIds: string[]): PickupSlot[
 export function buildDashboardItems(dashboard: Dashboard, options: ItemOptions): DashboardItem[] {
   const cards = [
     buildRequestCard(dashboard.requests, options),
-    ...sortSlots(dashboard.pickupSlots, options.arrivingOrderIds).map(slot => buildSlotCard(slot, options)),
+    ...sortSlots(dashboard.pickupSlots, options.arrivingOrderIds).map(slot =>
+      buildSlotCard(slot, dashboard.date, options),
+    ),
   ];
   return cards.flatMap(card =>
     card.map((item, index) => ({ ...item, isCardStart: index === 0, isCardEnd: index === card.length - 1 })),

@@ -185,7 +185,7 @@ export const es: typeof en = {
   actions: {
     accept: 'Aceptar',
     decline: 'Rechazar',
-    prepare: 'En preparación',
+    prepare: 'Preparar',
     ready: 'Marcar listo',
     readyTime: 'Cambiar hora',
     handOver: 'Entregar',

@@ -134,7 +134,7 @@ export const es: typeof en = {
     unpublish: 'Ocultar',
     duplicate: 'Duplicar',
     delete: 'Eliminar el plato',
-    saveDraft: 'Guardar borrador',
+    saveDraft: 'Guardar',
   },
   done: {
     published: 'Plato publicado',

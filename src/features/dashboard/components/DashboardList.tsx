@@ -17,21 +17,30 @@ import { RequestGroupHeader } from './RequestGroupHeader';
 import { SlotHeader } from './SlotHeader';
 
 interface DashboardListProps {
-  dashboard: Dashboard;
+  /** Undefined while the day loads or after a failure. The header stays mounted, and so keeps its scroll offset. */
+  dashboard: Dashboard | undefined;
   searchText: string;
   header: ReactElement;
+  /** Shown under the header while dashboard is undefined. */
+  fallback: ReactElement;
   onRefresh(): unknown;
 }
 
-export function DashboardList({ dashboard, searchText, header, onRefresh }: DashboardListProps): ReactElement {
+export function DashboardList({
+  dashboard,
+  searchText,
+  header,
+  fallback,
+  onRefresh,
+}: DashboardListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height: windowHeight } = useWindowDimensions();
   const refreshControl = useRefreshControl(onRefresh);
-  const arrivingOrderIds = useArrivingOrderIds(dashboard.pickupSlots);
+  const arrivingOrderIds = useArrivingOrderIds(dashboard?.pickupSlots ?? []);
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
   const items = useMemo(
-    () => buildDashboardItems(dashboard, { searchText, expandedKeys, arrivingOrderIds }),
+    () => (dashboard ? buildDashboardItems(dashboard, { searchText, expandedKeys, arrivingOrderIds }) : []),
     [dashboard, searchText, expandedKeys, arrivingOrderIds],
   );
 
@@ -49,7 +58,7 @@ export function DashboardList({ dashboard, searchText, header, onRefresh }: Dash
       case 'requestGroup':
         return <RequestGroupHeader key={item.key} orders={item.orders} />;
       case 'slotHeader':
-        return <SlotHeader key={item.key} slot={item.slot} date={dashboard.date} isCompact={searchText !== ''} />;
+        return <SlotHeader key={item.key} slot={item.slot} date={item.date} isCompact={searchText !== ''} />;
       case 'order':
         return <OrderRow order={item.order} />;
       default:
@@ -80,7 +89,11 @@ export function DashboardList({ dashboard, searchText, header, onRefresh }: Dash
       )}
       ListHeaderComponent={header}
       ListFooterComponent={
-        <DashboardEmptyState dashboard={dashboard} isSearching={searchText !== ''} hasItems={items.length > 0} />
+        dashboard ? (
+          <DashboardEmptyState dashboard={dashboard} isSearching={searchText !== ''} hasItems={items.length > 0} />
+        ) : (
+          fallback
+        )
       }
       // A row owns its open sheet, so it must stay mounted when the sheet's keyboard shrinks the list.
       drawDistance={windowHeight}

@@ -9,6 +9,7 @@ import { createStyles, RADIUS, SPACING } from '../../../theme';
 
 const MIN_HEIGHT_FOR_TILES = 640;
 const MAX_SUMMARY_FONT_SCALE = 1.5;
+const NO_BREAK_SPACE = '\u00a0';
 const NO_VALUE = '–';
 
 /** Three tiles, or one line where a short screen or large text needs the room for the orders. */
@@ -28,7 +29,7 @@ export function DayTotals({ dashboard }: { dashboard: Dashboard | undefined }): 
   if (height / fontScale < MIN_HEIGHT_FOR_TILES) {
     return (
       <Text variant="labelStrong" color="onGradient" maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}>
-        {totals.map(total => total.summary).join(' · ')}
+        {totals.map(total => total.summary.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
       </Text>
     );
   }

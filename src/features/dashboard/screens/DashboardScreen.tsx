@@ -4,7 +4,7 @@ import { useGetDashboardQuery } from '../../../api/dashboard';
 import { Card } from '../../../components/Card';
 import { ErrorState } from '../../../components/ErrorState';
 import { Column } from '../../../components/Layout';
-import { Screen, ScreenBody } from '../../../components/Screen';
+import { Screen } from '../../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../../theme';
 import { DashboardHeader } from '../components/DashboardHeader';
@@ -58,24 +58,17 @@ export function DashboardScreen(): ReactElement {
         />
       }
     >
-      {dashboard ? (
-        <DashboardList
-          dashboard={dashboard}
-          searchText={searchText?.trim() ?? ''}
-          header={listHeader}
-          onRefresh={refetch}
-        />
-      ) : (
-        <ScreenBody contentStyle={styles.body}>
-          {listHeader}
-          {error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <DashboardSkeleton />}
-        </ScreenBody>
-      )}
+      <DashboardList
+        dashboard={dashboard}
+        searchText={searchText?.trim() ?? ''}
+        header={listHeader}
+        fallback={error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <DashboardSkeleton />}
+        onRefresh={refetch}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   listHeader: { paddingVertical: SPACING.sm },
-  body: { gap: 0, paddingTop: 0 },
 });

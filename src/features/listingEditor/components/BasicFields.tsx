@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DishPhoto } from '../../../components/DishPhoto';
@@ -44,6 +44,39 @@ function PhotoField({ control, photo }: PhotoFieldProps): ReactElement {
   );
 }
 
+/** Side by side, until an error message needs the full width. */
+function PriceFields({ control }: { control: ListingFormControl }): ReactElement {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control, name: ['priceMinor', 'currency'] });
+  const hasError = Boolean(errors.priceMinor ?? errors.currency);
+
+  return (
+    <Row align="flex-start" gap="md" isWrapping>
+      <Column style={hasError ? styles.fullWidth : styles.price}>
+        <FormTextField
+          control={control}
+          name="priceMinor"
+          label={t('listingEditor.fields.price')}
+          hint={t('listingEditor.fields.priceHint')}
+          inputMode="decimal"
+          enterKeyHint="done"
+        />
+      </Column>
+      <Column style={hasError ? styles.fullWidth : styles.currency}>
+        <FormTextField
+          control={control}
+          name="currency"
+          label={t('listingEditor.fields.currency')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          enterKeyHint="done"
+          selectTextOnFocus
+        />
+      </Column>
+    </Row>
+  );
+}
+
 export function BasicFields({
   control,
   photo,
@@ -62,29 +95,7 @@ export function BasicFields({
         submitBehavior="submit"
         onSubmitEditing={onNameSubmit}
       />
-      <Row align="flex-start" gap="md">
-        <Column isFlexible>
-          <FormTextField
-            control={control}
-            name="priceMinor"
-            label={t('listingEditor.fields.price')}
-            hint={t('listingEditor.fields.priceHint')}
-            inputMode="decimal"
-            enterKeyHint="done"
-          />
-        </Column>
-        <Column style={styles.currency}>
-          <FormTextField
-            control={control}
-            name="currency"
-            label={t('listingEditor.fields.currency')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            enterKeyHint="done"
-            selectTextOnFocus
-          />
-        </Column>
-      </Row>
+      <PriceFields control={control} />
     </>
   );
 }
@@ -92,5 +103,7 @@ export function BasicFields({
 const styles = StyleSheet.create({
   photo: { borderRadius: RADIUS.card },
   photoLabel: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
+  fullWidth: { width: '100%' },
+  price: { flex: 1 },
   currency: { width: '38%' },
 });

@@ -61,6 +61,7 @@ function OrderEvidence({ order }: { order: NonNullable<ReportDetail['order']> })
               url={order.handoffPhotoUrl}
               size="full"
               isPrivate
+              contentFit="contain"
               accessibilityLabel={photoLabel}
               style={styles.photo}
             />

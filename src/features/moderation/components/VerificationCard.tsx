@@ -43,6 +43,7 @@ export function VerificationCard({ request }: { request: VerificationRequest }):
         url={request.photoUrl}
         size="full"
         isPrivate
+        contentFit="contain"
         accessibilityLabel={t('moderation.verifications.photo', { label })}
         style={styles.photo}
       />
