@@ -27,7 +27,6 @@ export const orderStatusChangeSchema = z.object({
 export type OrderStatusChange = z.infer<typeof orderStatusChangeSchema>;
 
 export const pickupLocationSchema = coordinatesSchema.extend({ instructions: z.string() });
-export type PickupLocation = z.infer<typeof pickupLocationSchema>;
 
 /** Every time carries the UTC offset of the pickup point. */
 export const orderSchema = z.object({

@@ -69,6 +69,11 @@ export function selectIsAccountActive(userId: string | Expression<string>): RawB
   return sql`exists (select from accounts where accounts.id = ${userId} and accounts.suspended_at is null)`;
 }
 
+export async function isAccountActive(database: Database, accountId: string): Promise<boolean> {
+  const row = await database.selectNoFrom(selectIsAccountActive(accountId).as('isActive')).executeTakeFirstOrThrow();
+  return row.isActive;
+}
+
 export async function insertSession(
   database: Database,
   session: { tokenHash: Buffer; accountId: string; expiresAt: Date },

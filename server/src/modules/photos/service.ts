@@ -4,6 +4,7 @@ import type { AppContext, Caller, RequestContext } from '../../context';
 import { ApiError, createNotFoundError, createValidationError } from '../../infrastructure/apiError';
 import type { Database } from '../../infrastructure/database';
 import { consumeRateLimit } from '../../infrastructure/rateLimit';
+import { runForActiveAccount } from '../users/locks';
 import { encodePhoto } from './encoding';
 import { findPhoto, insertPhoto, isHandoffCustomer, isHandoffReported } from './repository';
 import type { PhotoRow } from './tables';
@@ -17,9 +18,13 @@ export async function createPhoto(context: RequestContext, purpose: PhotoPurpose
 
   const bytesBySize = await encodePhoto(bytes);
   const id = randomUUID();
-  // The row comes first: deletion and retention find files through rows, so no file may exist without one.
-  await insertPhoto(context.database, { id, ownerId: context.userId, purpose, createdAt: now });
-  await Promise.all(photoSizeSchema.options.map(size => context.photoStore.write(id, size, bytesBySize[size])));
+  // The row commits first: deletion and retention find files through rows, so no file may exist without one.
+  await runForActiveAccount(context, transaction =>
+    insertPhoto(transaction, { id, ownerId: context.userId, purpose, createdAt: now }),
+  );
+  await runForActiveAccount(context, () =>
+    Promise.all(photoSizeSchema.options.map(size => context.photoStore.write(id, size, bytesBySize[size]))),
+  );
   return { id, url: getPhotoUrl(id) };
 }
 

@@ -12,6 +12,7 @@ import type { Database } from '../../infrastructure/database';
 import { createPage, parsePageQuery, timeCursorSchema } from '../../infrastructure/pagination';
 import { hideOrderPins, moveOpenOrders, refreshOpenOrders } from '../orders/openOrders';
 import { assertOwnPhoto } from '../photos/service';
+import { runForActiveAccount } from '../users/locks';
 import { assertChef } from '../users/service';
 import { getCellCentre } from './grid';
 import { toPickupPoint } from './presenter';
@@ -89,13 +90,15 @@ export async function createPickupPoint(
   idempotencyKey: string | undefined,
 ): Promise<PickupPoint> {
   assertChef(context);
-  const { id, isRepeated } = await insertPickupPoint(context.database, {
-    ...request,
-    ...derivePublicColumns(request),
-    chefId: context.userId,
-    idempotencyKey,
-    createdAt: context.clock.now(),
-  });
+  const { id, isRepeated } = await runForActiveAccount(context, transaction =>
+    insertPickupPoint(transaction, {
+      ...request,
+      ...derivePublicColumns(request),
+      chefId: context.userId,
+      idempotencyKey,
+      createdAt: context.clock.now(),
+    }),
+  );
   return isRepeated ? updatePickupPoint(context, id, request) : getPickupPointById(context.database, id);
 }
 

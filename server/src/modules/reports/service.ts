@@ -2,6 +2,7 @@ import type { CreateReportRequest, Report } from '@porchplate/contract';
 import type { RequestContext } from '../../context';
 import { createValidationError } from '../../infrastructure/apiError';
 import { consumeRateLimit } from '../../infrastructure/rateLimit';
+import { runForActiveAccount } from '../users/locks';
 import { insertReport } from './repository';
 import type { ReportRow } from './tables';
 import { TARGET_LOADERS } from './targets';
@@ -22,5 +23,6 @@ export async function createReport(
 
   const now = context.clock.now();
   await consumeRateLimit(database, 'reports', reporterId, now);
-  return toReport(await insertReport(database, { ...report, ...target, details, reporterId, createdAt: now }));
+  const values = { ...report, ...target, details, reporterId, createdAt: now };
+  return toReport(await runForActiveAccount(context, transaction => insertReport(transaction, values)));
 }
