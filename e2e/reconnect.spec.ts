@@ -3,7 +3,7 @@ import { failRequests } from './support/captureState';
 import { expect, getButton, getText, test, updateDevice } from './support/fixtures';
 import { openCustomerOrder } from './support/openOrder';
 
-const RECONNECTING_BANNER = /^Reconnecting\. /;
+const RECONNECTING_BANNER = 'Reconnecting.';
 
 async function openAcceptedOrder(server, openApp) {
   const arrangement = await createOrderInStatus(server, 'accepted');
