@@ -13,6 +13,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   icon?: IconName;
   hint?: string;
   error?: string;
+  /** Marks the frame while the message stands elsewhere. */
+  isInvalid?: boolean;
   isOptional?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -22,6 +24,7 @@ export function TextField({
   icon,
   hint,
   error,
+  isInvalid,
   isOptional,
   onFocus,
   onBlur,
@@ -42,7 +45,9 @@ export function TextField({
           </Text>
         )}
       </Row>
-      <Row style={[styles.frame, isFocused && styles.focusedFrame, error ? styles.invalidFrame : undefined]}>
+      <Row
+        style={[styles.frame, isFocused && styles.focusedFrame, error || isInvalid ? styles.invalidFrame : undefined]}
+      >
         {icon && <Icon name={icon} color="textMuted" />}
         <TextInput
           aria-label={label}
