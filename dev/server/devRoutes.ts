@@ -27,9 +27,14 @@ export const devRoutes: FastifyPluginAsyncZod<{ context: DevContext; pbfPath: st
   app.get(
     '/dev/pushes',
     { config, schema: { querystring: z.object({ userId: idSchema.optional() }) } },
-    ({ query }) => ({
-      items: query.userId ? pushSender.listPushes(query.userId) : pushSender.pushes,
-    }),
+    async ({ query }) => {
+      if (!query.userId) {
+        return { items: pushSender.pushes };
+      }
+      // The worker may not yet have sent the push of an action that just ended.
+      await runDueJobs(context);
+      return { items: pushSender.listPushes(query.userId) };
+    },
   );
 
   app.get('/dev/clock', { config }, () => ({ now: clock.now(), offsetSec: clock.offsetSec }));
