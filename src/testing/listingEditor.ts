@@ -2,12 +2,12 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { ListingEditorScreen } from '../features/listingEditor/screens/ListingEditorScreen';
 import { buildChefUser, buildListing, buildPage, buildPickupPoint, buildWindow } from './factories';
 import { listRequestBodies, mockServer } from './mockServer';
+import { pressButton } from './pressButton';
 import { renderScreen } from './renderScreen';
 
 export const DEFAULT_TIMES = { startsAt: '2027-01-16T02:00:00.000Z', endsAt: '2027-01-16T04:00:00.000Z' };
 export const STORED_TIMES = { startsAt: '2027-01-15T17:30:00-08:00', endsAt: '2027-01-15T19:00:00-08:00' };
 
-export const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 export const fillField = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
 
 export function renderEditor({ params = {}, listings = [], points = [buildPickupPoint()], services = {} } = {}) {

@@ -1,5 +1,5 @@
 import { requestCodeRequestSchema } from '@porchplate/contract';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useRequestCodeMutation } from '../../../api/auth';
@@ -29,6 +29,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const [requestCode] = useRequestCodeMutation();
   const { control, handleSubmit, setError, formState } = useSchemaForm(requestCodeRequestSchema, { email: '' });
   const scrollView = useRef<ScrollView>(null);
+  const [wasFieldFocused, setWasFieldFocused] = useState(false);
 
   const submit = handleSubmit(async ({ email }) => {
     const { error } = await requestCode({ email, language });
@@ -44,7 +45,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       {/* The keyboard shrinks the scroll view, and its end holds the field and the button. */}
       <ScrollView
         ref={scrollView}
-        onLayout={() => scrollView.current?.scrollToEnd()}
+        onLayout={() => wasFieldFocused && scrollView.current?.scrollToEnd()}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -74,6 +75,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="send"
+            onFocus={() => setWasFieldFocused(true)}
             onSubmitEditing={() => submit()}
           />
           <Button label={t('auth.signIn.submit')} onPress={submit} isLoading={formState.isSubmitting} />

@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildChefUser, buildOrder } from '../../../testing/factories';
 import { buildErrorBody, listRequestBodies, mockServer } from '../../../testing/mockServer';
+import { pressButton } from '../../../testing/pressButton';
 import { renderScreen } from '../../../testing/renderScreen';
 import { ChefOrderActions } from './ChefOrderActions';
 
@@ -8,8 +9,6 @@ function renderActions(status, options = {}) {
   const order = buildOrder({ status });
   return renderScreen(() => <ChefOrderActions order={order} />, { user: buildChefUser(), ...options });
 }
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
 describe('ChefOrderActions', () => {
   it.each([

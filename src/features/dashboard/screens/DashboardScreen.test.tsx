@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildCustomerOrder,
   buildSharingOrder,
@@ -8,6 +8,7 @@ import {
 } from '../../../testing/dashboardFactories';
 import { buildChefUser, buildPickupPoint, NOW, POSITION } from '../../../testing/factories';
 import { listRequestBodies, mockServer } from '../../../testing/mockServer';
+import { pressButton } from '../../../testing/pressButton';
 import { renderScreen } from '../../../testing/renderScreen';
 import * as arrivalTagModule from '../../shares/components/ArrivalTag';
 import * as actionsModule from '../components/ChefOrderActions';
@@ -20,7 +21,6 @@ const SLOT_KEY = {
 };
 
 const renderDashboard = () => renderScreen(DashboardScreen, { user: buildChefUser() });
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 const buildOrders = fields => ['Sam', 'Theo'].map(name => buildCustomerOrder(name, fields));
 
 function serveSlotResult(action, updatedOrderIds, skippedOrders = []) {

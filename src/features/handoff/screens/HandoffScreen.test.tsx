@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildChefUser, buildOrder } from '../../../testing/factories';
 import { createFakePermissions } from '../../../testing/fakeServices';
 import { listRequestBodies, mockServer } from '../../../testing/mockServer';
+import { pressButton } from '../../../testing/pressButton';
 import { renderScreen } from '../../../testing/renderScreen';
 import { HandoffScreen } from './HandoffScreen';
 
@@ -11,8 +12,6 @@ function renderHandoff({ status = 'ready', services = {} } = {}) {
   mockServer.onPost('/orders/order-1/handoff').reply(200, buildOrder({ status: 'handed_over' }));
   return renderScreen(HandoffScreen, { params: { orderId: 'order-1' }, user: buildChefUser(), services });
 }
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
 describe('HandoffScreen', () => {
   it.each(['K7M2', '$25.00'])('shows %s for the chef to check', async expectedText => {

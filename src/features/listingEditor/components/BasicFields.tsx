@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DishPhoto } from '../../../components/DishPhoto';
-import { Column, Row } from '../../../components/Layout';
 import { PhotoSourceSheet } from '../../../components/PhotoSourceSheet';
 import { Tag } from '../../../components/Tag';
 import { FormTextField } from '../../../components/TextField';
@@ -11,6 +10,7 @@ import { Touchable } from '../../../components/Touchable';
 import type { PhotoDraft } from '../../../hooks/usePhotoDraft';
 import { RADIUS, SPACING } from '../../../theme';
 import type { ListingFormControl } from '../listingForm';
+import { PriceFields } from './PriceFields';
 
 const PHOTO_HEIGHT = 148;
 
@@ -44,39 +44,6 @@ function PhotoField({ control, photo }: PhotoFieldProps): ReactElement {
   );
 }
 
-/** Side by side, until an error message needs the full width. */
-function PriceFields({ control }: { control: ListingFormControl }): ReactElement {
-  const { t } = useTranslation();
-  const { errors } = useFormState({ control, name: ['priceMinor', 'currency'] });
-  const hasError = Boolean(errors.priceMinor ?? errors.currency);
-
-  return (
-    <Row align="flex-start" gap="md" isWrapping>
-      <Column style={hasError ? styles.fullWidth : styles.price}>
-        <FormTextField
-          control={control}
-          name="priceMinor"
-          label={t('listingEditor.fields.price')}
-          hint={t('listingEditor.fields.priceHint')}
-          inputMode="decimal"
-          enterKeyHint="done"
-        />
-      </Column>
-      <Column style={hasError ? styles.fullWidth : styles.currency}>
-        <FormTextField
-          control={control}
-          name="currency"
-          label={t('listingEditor.fields.currency')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          enterKeyHint="done"
-          selectTextOnFocus
-        />
-      </Column>
-    </Row>
-  );
-}
-
 export function BasicFields({
   control,
   photo,
@@ -103,7 +70,4 @@ export function BasicFields({
 const styles = StyleSheet.create({
   photo: { borderRadius: RADIUS.card },
   photoLabel: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
-  fullWidth: { width: '100%' },
-  price: { flex: 1 },
-  currency: { width: '38%' },
 });

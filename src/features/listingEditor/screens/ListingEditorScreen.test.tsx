@@ -4,7 +4,6 @@ import { createFakePermissions } from '../../../testing/fakeServices';
 import {
   DEFAULT_TIMES,
   fillField,
-  pressButton,
   publishListing,
   renderEditor,
   renderFilledEditor,
@@ -12,6 +11,7 @@ import {
   STORED_TIMES,
 } from '../../../testing/listingEditor';
 import { listRequestBodies, mockServer } from '../../../testing/mockServer';
+import { pressButton } from '../../../testing/pressButton';
 
 describe('a new dish', () => {
   it('asks for a pickup point first', async () => {

@@ -3,7 +3,6 @@ import { buildListing, buildWindow } from '../../../testing/factories';
 import {
   DEFAULT_TIMES,
   fillField,
-  pressButton,
   publishListing,
   renderEditor,
   renderFilledEditor,
@@ -11,6 +10,7 @@ import {
   STORED_TIMES,
 } from '../../../testing/listingEditor';
 import { buildErrorBody, listRequestBodies, mockServer } from '../../../testing/mockServer';
+import { pressButton } from '../../../testing/pressButton';
 
 async function repeatFirstWindowOnce() {
   await pressButton(/10 portions/);

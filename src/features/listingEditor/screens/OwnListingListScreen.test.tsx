@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildChefUser, buildListing, buildPage } from '../../../testing/factories';
 import { createFakePermissions } from '../../../testing/fakeServices';
 import { buildErrorBody, listRequestBodies, mockServer } from '../../../testing/mockServer';
+import { pressButton } from '../../../testing/pressButton';
 import { renderScreen } from '../../../testing/renderScreen';
 import { OwnListingListScreen } from './OwnListingListScreen';
 
@@ -10,8 +11,6 @@ function renderListings(listings, services = {}) {
   mockServer.onPatch().reply(200, buildListing());
   return renderScreen(OwnListingListScreen, { user: buildChefUser(), services });
 }
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
 async function chooseFromMenu(name) {
   await pressButton('More for Lasagne');

@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { buildPage, buildUserSummary, NOW } from '../../../testing/factories';
 import { buildErrorBody, listRequestBodies, mockServer } from '../../../testing/mockServer';
 import { buildReportDetail, buildVerificationRequest } from '../../../testing/moderationFactories';
+import { pressButton } from '../../../testing/pressButton';
 import { renderScreen } from '../../../testing/renderScreen';
 import { ModerationScreen } from './ModerationScreen';
 
@@ -17,10 +18,6 @@ async function renderTab(name: RegExp, itemsByList = {}) {
 
 function renderVerification() {
   return renderTab(/Spots/, { verifications: [buildVerificationRequest()] });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('ModerationScreen', () => {

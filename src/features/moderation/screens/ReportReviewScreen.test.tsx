@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { NOW } from '../../../testing/factories';
 import { buildErrorBody, listRequestBodies, mockServer } from '../../../testing/mockServer';
 import { buildReportDetail } from '../../../testing/moderationFactories';
+import { pressButton } from '../../../testing/pressButton';
 import { renderScreen } from '../../../testing/renderScreen';
 import { ReportReviewScreen } from './ReportReviewScreen';
 
@@ -11,10 +12,6 @@ const RESOLVE_PATH = `${REPORT_PATH}/resolve`;
 function renderReview(body = buildReportDetail(), status = 200) {
   mockServer.onGet(REPORT_PATH).reply(status, body);
   return renderScreen(ReportReviewScreen, { params: { reportId: 'report-1' } });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function chooseResolution(name: RegExp) {

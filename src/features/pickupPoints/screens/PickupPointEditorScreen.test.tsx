@@ -2,14 +2,13 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { buildChefUser, buildPage, buildPickupPoint, NOW, POSITION } from '../../../testing/factories';
 import { createFakePermissions } from '../../../testing/fakeServices';
 import { listRequestBodies, mockServer } from '../../../testing/mockServer';
+import { pressButton } from '../../../testing/pressButton';
 import { renderScreen } from '../../../testing/renderScreen';
 import { PickupPointEditorScreen } from './PickupPointEditorScreen';
 
 const TAPPED_POINT = { lat: 44.1, lng: -120.1 };
 const ADDRESS = { label: '12 Mill Avenue', areaLabel: 'Old Town', kind: 'address', lat: 44.2, lng: -120.2 };
 const REVOKED = { revokedAt: NOW.toISOString(), published: false };
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderNewPoint(services = {}) {
   mockServer.onPost('/pickup-points').reply(201, buildPickupPoint());

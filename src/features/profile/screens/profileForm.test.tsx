@@ -2,13 +2,10 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { buildChefUser, buildUser } from '../../../testing/factories';
 import { createFakePermissions } from '../../../testing/fakeServices';
 import { buildErrorBody, listRequestBodies, mockServer } from '../../../testing/mockServer';
+import { pressButton } from '../../../testing/pressButton';
 import { renderScreen } from '../../../testing/renderScreen';
 import { EditProfileScreen } from './EditProfileScreen';
 import { ProfileSetupScreen } from './ProfileSetupScreen';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('ProfileSetupScreen', () => {
   it.each([

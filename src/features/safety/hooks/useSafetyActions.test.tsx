@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Button } from '../../../components/Button';
 import { buildChefUser, buildUserSummary } from '../../../testing/factories';
 import { mockServer } from '../../../testing/mockServer';
+import { pressButton } from '../../../testing/pressButton';
 import { renderScreen } from '../../../testing/renderScreen';
 import { useSafetyActions } from './useSafetyActions';
 
@@ -9,10 +10,6 @@ import { useSafetyActions } from './useSafetyActions';
 function SafetyButtons({ route }) {
   const actions = useSafetyActions({ type: 'listing', id: 'listing-1', user: buildUserSummary(route.params) });
   return actions.map(({ label, onPress }) => <Button key={label} label={label} onPress={onPress} />);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('useSafetyActions', () => {

@@ -1,12 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildPage, buildUserSummary } from '../../../testing/factories';
 import { mockServer } from '../../../testing/mockServer';
+import { pressButton } from '../../../testing/pressButton';
 import { renderScreen } from '../../../testing/renderScreen';
 import { BlockedUsersScreen } from './BlockedUsersScreen';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('BlockedUsersScreen', () => {
   it('drops a person from the list after unblocking', async () => {
