@@ -41,7 +41,12 @@ export function createPreviewConfig(serverUrl: string): InlineConfig {
       react(),
     ],
     define: DEFINITIONS,
-    resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
+    // The default mainFields add jsnext:main, which gives moment-timezone a second moment without the Spanish locale.
+    resolve: {
+      alias: { 'react-native': 'react-native-web' },
+      extensions: EXTENSIONS,
+      mainFields: ['browser', 'module'],
+    },
     optimizeDeps: {
       rolldownOptions: {
         resolve: { extensions: EXTENSIONS },
