@@ -43,7 +43,8 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const styles = useStyles();
   const colors = useColors();
   const { formatDayAndTime } = useFormatters();
-  const [icon, tone] = APPEARANCE_BY_KIND[notification.kind];
+  // A newer server can send a kind that this release does not know.
+  const [icon, tone] = APPEARANCE_BY_KIND[notification.kind] ?? ['bell-outline', 'neutral'];
 
   return (
     <Card onPress={onPress}>

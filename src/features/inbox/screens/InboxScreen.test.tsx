@@ -52,6 +52,14 @@ describe('InboxScreen', () => {
     expect(getCurrentRoute()).toMatchObject(expectedRoute);
   });
 
+  it('shows a notification of an unknown kind', async () => {
+    serveNotifications([buildNotification({ kind: 'future_kind', title: 'News' })]);
+
+    renderScreen(InboxScreen);
+
+    expect(await screen.findByText('News')).toBeOnTheScreen();
+  });
+
   it('marks every notification read', async () => {
     serveNotifications([buildNotification()]);
     renderScreen(InboxScreen);
