@@ -1,4 +1,4 @@
-import { placeOrder } from '../dev/seed/orderSteps';
+import { createOrder } from '../dev/seed/orderSteps';
 import { createPopUp } from './support/chefScenarios';
 import { expect, getButton, getText, test } from './support/fixtures';
 
@@ -39,7 +39,7 @@ test('at most 10 taps take 40 orders from requested to ready, and leave the one 
   openApp,
 }) => {
   const { chef, listings, customers } = await createPopUp(server);
-  await placeOrder(customers[0], listings[0], { note: 'Walnut allergy. Any in the pesto?' });
+  await createOrder(customers[0], listings[0], { note: 'Walnut allergy. Any in the pesto?' });
   const page = await openApp(chef, { mode: 'chef' });
   await expect(getText(page, '41 waiting')).toBeVisible();
   await startCountingTaps(page);
@@ -59,7 +59,7 @@ test('at most 10 taps take 40 orders from requested to ready, and leave the one 
 
 test("the day's totals leave out an order once it is cancelled", async ({ server, openApp }) => {
   const { chef, listings, customers } = await createPopUp(server);
-  const order = await placeOrder(customers[0], listings[0], { quantity: 3 });
+  const order = await createOrder(customers[0], listings[0], { quantity: 3 });
   const page = await openApp(chef, { mode: 'chef' });
   await expect(page.getByLabel('43 portions')).toBeVisible();
 

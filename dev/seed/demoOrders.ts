@@ -1,6 +1,6 @@
 import type { Order, OrderStatus } from '@porchplate/contract';
 import type { DemoWorld } from './demoWorld';
-import { advanceOrder, placeOrder } from './orderSteps';
+import { advanceOrder, createOrder } from './orderSteps';
 
 export interface DemoOrder {
   customerName: string;
@@ -66,7 +66,7 @@ export async function createDemoOrder(world: DemoWorld, demoOrder: DemoOrder, no
     return undefined;
   }
 
-  const order = await placeOrder(customer, listing, { windowId: window.id, quantity, note });
+  const order = await createOrder(customer, listing, { windowId: window.id, quantity, note });
   const path = `/orders/${order.id}`;
   if (status === 'declined') {
     await chef.api.post(`${path}/decline`, { reason: 'So sorry, the grill is playing up today.' });

@@ -11,7 +11,7 @@ export interface OrderParties {
 }
 
 /** Orders one portion of the listing's first window, unless fields says otherwise. */
-export async function placeOrder(
+export async function createOrder(
   customer: SeedUser,
   listing: Listing,
   fields: Partial<CreateOrderRequest> = {},

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { DEMO_DISHES_BY_CHEF } from './demoDishes';
 import { DEMO_RATINGS_BY_CHEF } from './demoRatings';
 import type { DemoWorld } from './demoWorld';
-import { advanceOrder, placeOrder } from './orderSteps';
+import { advanceOrder, createOrder } from './orderSteps';
 import { uploadPhoto } from './seedClient';
 import { readSeedPhoto, renderCover } from './seedPhotos';
 
@@ -31,7 +31,7 @@ async function seedRatings(world: DemoWorld, now: Date): Promise<void> {
     Object.entries(DEMO_RATINGS_BY_CHEF).map(async ([chefName, ratings]) => {
       for (const { customerName, dishIndex, ...rating } of ratings) {
         const parties = { chef: world.getUser(chefName), customer: world.getUser(customerName) };
-        const order = await placeOrder(parties.customer, await getListing(world, chefName, dishIndex, now));
+        const order = await createOrder(parties.customer, await getListing(world, chefName, dishIndex, now));
         await advanceOrder(parties, order, 'completed', handoffPhoto);
         await parties.customer.api.post(`/orders/${order.id}/rating`, rating);
       }
@@ -56,7 +56,7 @@ async function seedVerifications(world: DemoWorld, photoDirectory: string | unde
 
 async function seedReports(world: DemoWorld, now: Date): Promise<void> {
   const parties = { chef: world.getUser('Yusuf'), customer: world.getUser('Noor') };
-  const order = await placeOrder(parties.customer, await getListing(world, 'Yusuf', 1, now));
+  const order = await createOrder(parties.customer, await getListing(world, 'Yusuf', 1, now));
   await advanceOrder(parties, order, 'handed_over');
   await parties.customer.api.post(`/orders/${order.id}/messages`, { body: "I'm at the gate and there's no bag here." });
   await parties.chef.api.post(`/orders/${order.id}/messages`, { body: 'I left it on the wall ten minutes ago!' });

@@ -1,4 +1,4 @@
-import { advanceOrder, placeOrder } from '../../dev/seed/orderSteps';
+import { advanceOrder, createOrder } from '../../dev/seed/orderSteps';
 import { createPublishedListing } from '../support/arrange';
 import { captureState } from '../support/captureState';
 import { expect, getButton, getText, openTab, test, updateDevice } from '../support/fixtures';
@@ -7,7 +7,7 @@ async function openSpanishApp(server, openApp, statuses: string[]) {
   const { chef, listing } = await createPublishedListing(server, { listingFields: { name: 'Lasaña al horno' } });
   const customer = await server.createUser({ displayName: 'Inés' });
   for (const status of statuses) {
-    await advanceOrder({ chef, customer }, await placeOrder(customer, listing), status);
+    await advanceOrder({ chef, customer }, await createOrder(customer, listing), status);
   }
   return openApp(chef, { mode: 'chef', locale: 'es-ES' });
 }

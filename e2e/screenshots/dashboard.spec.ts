@@ -1,4 +1,4 @@
-import { advanceOrder, placeOrder } from '../../dev/seed/orderSteps';
+import { advanceOrder, createOrder } from '../../dev/seed/orderSteps';
 import {
   buildWindow,
   choosePhoto,
@@ -26,7 +26,7 @@ async function createEvening(server) {
 
   async function addOrder(displayName, dish, status, fields = {}) {
     const customer = await server.createUser({ displayName });
-    const order = await advanceOrder({ chef, customer }, await placeOrder(customer, dish, fields), status);
+    const order = await advanceOrder({ chef, customer }, await createOrder(customer, dish, fields), status);
     return { post: (action, body?) => customer.api.post(`/orders/${order.id}/${action}`, body), customer };
   }
 
@@ -89,7 +89,7 @@ test('an evening of pickups', async ({ server, openApp }) => {
 
 test('a pop-up of 40 orders', async ({ server, openApp }) => {
   const { chef, listings, customers } = await createPopUp(server);
-  await placeOrder(customers[0], listings[0], { note: 'No basil, please.' });
+  await createOrder(customers[0], listings[0], { note: 'No basil, please.' });
   const page = await openApp(chef, { mode: 'chef' });
   await expect(getText(page, '41 waiting')).toBeVisible();
   await captureState(page, 'dashboard-requests');

@@ -1,4 +1,4 @@
-import { placeOrder } from '../../dev/seed/orderSteps';
+import { createOrder } from '../../dev/seed/orderSteps';
 import { buildWindow, createOrderInStatus, createPublishedListing, getTimeAfterStart } from '../support/arrange';
 import { getOrderButton, openListing, waitUntilCached } from '../support/browsing';
 import { captureState, failRequests, stallRequests } from '../support/captureState';
@@ -47,7 +47,7 @@ test('a dish with the longest texts and every option', async ({ server, openApp 
   await getText(page, 'Pickup spot').evaluate(heading => heading.scrollIntoView({ block: 'center' }));
   await captureState(page, 'listing-price-changed');
 
-  await placeOrder(await server.createUser(), { ...listing, priceMinor: 1400 });
+  await createOrder(await server.createUser(), { ...listing, priceMinor: 1400 });
   await getOrderButton(page).click();
   await expect(getText(page, 'Choose another pickup time.')).toBeVisible();
   await captureState(page, 'listing-sold-out');

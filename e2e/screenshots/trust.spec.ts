@@ -1,5 +1,5 @@
 import { createListing, createOrderInStatus, createPickupPoint } from '../support/arrange';
-import { placeOrder } from '../../dev/seed/orderSteps';
+import { createOrder } from '../../dev/seed/orderSteps';
 import { captureState, failRequests } from '../support/captureState';
 import { expect, getButton, getText, openTab, test, updateDevice } from '../support/fixtures';
 import { openCustomerOrder } from '../support/openOrder';
@@ -61,7 +61,7 @@ test('blocked people', async ({ server, openApp }) => {
 test('deleting an account', async ({ server, openApp }) => {
   const { chef } = await createOrderInStatus(server, 'accepted');
   const otherChef = await server.createUser({ displayName: 'Linh', isChef: true });
-  await placeOrder(chef, await createListing(otherChef, await createPickupPoint(otherChef), { name: 'Beef pho' }));
+  await createOrder(chef, await createListing(otherChef, await createPickupPoint(otherChef), { name: 'Beef pho' }));
   const page = await openApp(chef, { mode: 'chef' });
   await failRequests(page, /\/orders\?/);
   await openSettingsItem(page, 'Delete account');

@@ -1,4 +1,4 @@
-import { advanceOrder, placeOrder } from '../../dev/seed/orderSteps';
+import { advanceOrder, createOrder } from '../../dev/seed/orderSteps';
 import { renderCover } from '../../dev/seed/seedPhotos';
 import { START_TIME } from './testServer';
 
@@ -64,7 +64,7 @@ export async function createOrderInStatus(
 ) {
   const published = await createPublishedListing(server, listingOptions);
   const customer = await server.createUser(customerFields);
-  const order = await placeOrder(customer, published.listing, orderFields);
+  const order = await createOrder(customer, published.listing, orderFields);
   return { ...published, customer, order: await advanceOrder({ chef: published.chef, customer }, order, status) };
 }
 

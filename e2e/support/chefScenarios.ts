@@ -1,4 +1,4 @@
-import { placeOrder } from '../../dev/seed/orderSteps';
+import { createOrder } from '../../dev/seed/orderSteps';
 import { uploadPhoto } from '../../dev/seed/seedClient';
 import { renderCover } from '../../dev/seed/seedPhotos';
 import { buildWindow, createListing, createPickupPoint, getTimeAfterStart } from './arrange';
@@ -23,7 +23,7 @@ export async function createPopUp(server) {
   for (let index = 0; index < POP_UP_ORDER_COUNT; index++) {
     const listing = listings[index % listings.length];
     const windowId = listing.windows[Math.floor((2 * index) / POP_UP_ORDER_COUNT)].id;
-    await placeOrder(customers[index % customers.length], listing, { windowId });
+    await createOrder(customers[index % customers.length], listing, { windowId });
   }
   return { chef, listings, customers };
 }

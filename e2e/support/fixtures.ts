@@ -25,7 +25,7 @@ export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
 }
 
-/** Chromium drops a media query's change event when its matches is read first, as any render can do. */
+/** Chromium drops a media query's change event when its matches is read first, which every render can do. */
 function preserveMediaChangeEvents() {
   const matchMedia = window.matchMedia.bind(window);
   window.matchMedia = query =>

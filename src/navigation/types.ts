@@ -21,7 +21,7 @@ export type StackParamList = {
   ChefProfile: { chefId: string };
   FollowedChefs: undefined;
   /** Shows the customer's or the chef's view, by the user's role in the order. */
-  Order: { orderId: string; isJustPlaced?: boolean };
+  Order: { orderId: string; isJustCreated?: boolean };
   Chat: { orderId: string };
   RateOrder: { orderId: string };
   Handoff: { orderId: string };

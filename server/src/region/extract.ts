@@ -18,12 +18,12 @@ export interface ExtractAddress extends Coordinates {
   city: string;
 }
 
-export interface ExtractPlace extends Coordinates {
+export interface Toponym extends Coordinates {
   name: string;
   alternativeNames: string[];
   kind: GeocodeKind;
   /** The value of the OpenStreetMap tag "place". */
-  placeType?: string;
+  osmPlaceTag?: string;
   population?: number;
   isNotable: boolean;
   /** Names that tell it from its namesakes: its street, and a station's transit network. */
@@ -35,7 +35,7 @@ export interface Extract {
   bounds: Bounds;
   roads: ExtractRoad[];
   addresses: ExtractAddress[];
-  places: ExtractPlace[];
+  toponyms: Toponym[];
 }
 
 const ALTERNATIVE_NAME_KEYS = ['alt_name', 'short_name', 'official_name', 'loc_name', 'name:en', 'name:es'];
@@ -69,7 +69,7 @@ function listAlternativeNames(tags: OsmTags): string[] {
   return ALTERNATIVE_NAME_KEYS.flatMap(key => tags[key]?.split(';') ?? []);
 }
 
-function readPlace({ tags, points }: OsmFeature): ExtractPlace | undefined {
+function readToponym({ tags, points }: OsmFeature): Toponym | undefined {
   const kind = tags.name && KIND_RULES.find(([key, value]) => value.test(tags[key] ?? ''))?.[2];
   if (!tags.name || !kind) {
     return undefined;
@@ -79,7 +79,7 @@ function readPlace({ tags, points }: OsmFeature): ExtractPlace | undefined {
     name: tags.name,
     alternativeNames: listAlternativeNames(tags),
     kind,
-    placeType: tags.place,
+    osmPlaceTag: tags.place,
     population: Number(tags.population) || undefined,
     isNotable: Boolean(tags.wikidata ?? tags.wikipedia),
     qualifiers: ['addr:street', 'network', 'network:short'].flatMap(key => tags[key]?.split(';') ?? []),
@@ -101,7 +101,7 @@ function readAddresses({ tags, points }: OsmFeature): ExtractAddress[] {
 export async function readExtract(pbfPath: string): Promise<Extract> {
   const roads: ExtractRoad[] = [];
   const addresses: ExtractAddress[] = [];
-  const places: ExtractPlace[] = [];
+  const toponyms: Toponym[] = [];
 
   const headerBounds = await readOsmFeatures(pbfPath, feature => {
     const { tags, points, nodeIds } = feature;
@@ -114,9 +114,9 @@ export async function readExtract(pbfPath: string): Promise<Extract> {
         nodeIds,
       });
     }
-    const place = readPlace(feature);
-    if (place) {
-      places.push(place);
+    const toponym = readToponym(feature);
+    if (toponym) {
+      toponyms.push(toponym);
     }
     addresses.push(...readAddresses(feature));
   });
@@ -124,5 +124,5 @@ export async function readExtract(pbfPath: string): Promise<Extract> {
   if (roads.length === 0) {
     throw new RegionError(`${pbfPath} holds no named roads: it is filtered, or truncated before its ways`);
   }
-  return { bounds: headerBounds ?? getBounds(roads.flatMap(road => road.points)), roads, addresses, places };
+  return { bounds: headerBounds ?? getBounds(roads.flatMap(road => road.points)), roads, addresses, toponyms };
 }

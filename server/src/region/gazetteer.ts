@@ -3,7 +3,7 @@ import { groupBy } from '../infrastructure/collections';
 import { listCountryKeys } from '../modules/geocoding/countries';
 import type { AddressRow, IntersectionRow } from '../modules/geocoding/tables';
 import { hasDigit } from '../modules/geocoding/words';
-import type { Extract, ExtractPlace } from './extract';
+import type { Extract, Toponym } from './extract';
 import { clusterPoints, getBoundsCentre, getCentralPoint } from './geometry';
 import { createLocalityFinder, getPopulation, getRadiusMeters, type LocalityFinder } from './localities';
 import { getTownWeight, listLocalityKeys, type GazetteerEntry } from './nameRows';
@@ -29,38 +29,40 @@ const KIND_WORDS: Partial<Record<GeocodeKind, string[]>> = {
 const POSTCODE_WEIGHT = 6;
 const LANDMARK_WEIGHT = 3.8;
 const MIN_TOWN_WEIGHT = 7;
-/** For a place with an encyclopedia article. */
+/** For a toponym with an encyclopedia article. */
 const NOTABLE_BONUS = 0.9;
-/** A place is often mapped as both a node and an outline. */
+/** A toponym is often mapped as both a node and an outline. */
 const DUPLICATE_CELL_DEGREES = 0.003;
 const DUPLICATE_AREA_CELL_DEGREES = 0.015;
 
-function getPlaceWeight(place: ExtractPlace): number {
-  if (place.kind === 'town') {
-    return Math.max(getTownWeight(getPopulation(place)), MIN_TOWN_WEIGHT);
+function getToponymWeight(toponym: Toponym): number {
+  if (toponym.kind === 'town') {
+    return Math.max(getTownWeight(getPopulation(toponym)), MIN_TOWN_WEIGHT);
   }
-  return (WEIGHTS[place.kind] ?? LANDMARK_WEIGHT) + (place.isNotable ? NOTABLE_BONUS : 0);
+  return (WEIGHTS[toponym.kind] ?? LANDMARK_WEIGHT) + (toponym.isNotable ? NOTABLE_BONUS : 0);
 }
 
-function mergeDuplicatePlaces(places: ExtractPlace[]): ExtractPlace[] {
-  return [...groupBy(places, place => `${place.kind} ${place.name}`).values()]
+function mergeDuplicateToponyms(toponyms: Toponym[]): Toponym[] {
+  return [...groupBy(toponyms, toponym => `${toponym.kind} ${toponym.name}`).values()]
     .flatMap(group =>
       clusterPoints(group, group.some(getRadiusMeters) ? DUPLICATE_AREA_CELL_DEGREES : DUPLICATE_CELL_DEGREES),
     )
-    .map(cluster => cluster.reduce((best, place) => (getPlaceWeight(place) > getPlaceWeight(best) ? place : best)));
+    .map(cluster =>
+      cluster.reduce((best, toponym) => (getToponymWeight(toponym) > getToponymWeight(best) ? toponym : best)),
+    );
 }
 
-function createPlaceEntry(place: ExtractPlace, findLocality: LocalityFinder): UnnumberedEntry {
-  const { name, alternativeNames, kind, lat, lng } = place;
-  const { label, townName, contextKeys } = findLocality(place);
+function createToponymEntry(toponym: Toponym, findLocality: LocalityFinder): UnnumberedEntry {
+  const { name, alternativeNames, kind, lat, lng } = toponym;
+  const { label, townName, contextKeys } = findLocality(toponym);
   return {
     kind,
     name,
     alternativeNames,
-    weight: getPlaceWeight(place),
+    weight: getToponymWeight(toponym),
     areaLabel: kind === 'neighbourhood' ? townName : label,
-    contextKeys: [...contextKeys, ...(KIND_WORDS[kind] ?? []), ...place.qualifiers.flatMap(listLocalityKeys)],
-    radiusMeters: getRadiusMeters(place),
+    contextKeys: [...contextKeys, ...(KIND_WORDS[kind] ?? []), ...toponym.qualifiers.flatMap(listLocalityKeys)],
+    radiusMeters: getRadiusMeters(toponym),
     lat,
     lng,
   };
@@ -86,20 +88,20 @@ function createPostcodeEntries({ addresses }: Extract, findLocality: LocalityFin
 }
 
 /** The fallback town of an extract that is cut so tightly that it lacks the town's own node. */
-function toPlace({ name, population, lat, lng }: WorldTown): ExtractPlace {
+function toToponym({ name, population, lat, lng }: WorldTown): Toponym {
   return { name, alternativeNames: [], kind: 'town', population, isNotable: false, qualifiers: [], lat, lng };
 }
 
 export async function buildGazetteer(extract: Extract, countryCode: string): Promise<Gazetteer> {
-  const places = mergeDuplicatePlaces(extract.places);
+  const toponyms = mergeDuplicateToponyms(extract.toponyms);
   const nearestTown = await findNearestTown(getBoundsCentre(extract.bounds), countryCode);
-  const hasTown = places.some(place => place.kind === 'town');
-  const findLocality = createLocalityFinder(hasTown || !nearestTown ? places : [...places, toPlace(nearestTown)]);
+  const hasTown = toponyms.some(toponym => toponym.kind === 'town');
+  const findLocality = createLocalityFinder(hasTown || !nearestTown ? toponyms : [...toponyms, toToponym(nearestTown)]);
   const regionKeys = [...(nearestTown?.contextKeys ?? []), ...listCountryKeys(countryCode)];
 
   const streets = groupStreets(extract);
   const otherEntries = [
-    ...places.map(place => createPlaceEntry(place, findLocality)),
+    ...toponyms.map(toponym => createToponymEntry(toponym, findLocality)),
     ...createPostcodeEntries(extract, findLocality),
   ];
   const entries = [

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@porchplate/contract';
 import { findEnclosingArea, type Area } from '../modules/geocoding/areas';
 import { splitFoldedWords } from '../modules/geocoding/words';
-import type { ExtractPlace } from './extract';
+import type { Toponym } from './extract';
 import { getTownRadiusMeters, listLocalityKeys } from './nameRows';
 
 export interface Locality {
@@ -20,29 +20,29 @@ const DEFAULT_POPULATIONS: Partial<Record<string, number>> = { city: 200_000, to
 const NEIGHBOURHOOD_RADII_METERS: Partial<Record<string, number>> = { borough: 1_500, suburb: 1_300, quarter: 900 };
 const DEFAULT_NEIGHBOURHOOD_RADIUS_METERS = 600;
 
-export function getPopulation({ population, placeType = '' }: ExtractPlace): number {
-  return population ?? DEFAULT_POPULATIONS[placeType] ?? 0;
+export function getPopulation({ population, osmPlaceTag = '' }: Toponym): number {
+  return population ?? DEFAULT_POPULATIONS[osmPlaceTag] ?? 0;
 }
 
-/** Undefined for a place that is neither a town nor a neighbourhood. */
-export function getRadiusMeters(place: ExtractPlace): number | undefined {
-  if (place.kind === 'neighbourhood') {
-    return NEIGHBOURHOOD_RADII_METERS[place.placeType ?? ''] ?? DEFAULT_NEIGHBOURHOOD_RADIUS_METERS;
+/** Undefined for a toponym that is neither a town nor a neighbourhood. */
+export function getRadiusMeters(toponym: Toponym): number | undefined {
+  if (toponym.kind === 'neighbourhood') {
+    return NEIGHBOURHOOD_RADII_METERS[toponym.osmPlaceTag ?? ''] ?? DEFAULT_NEIGHBOURHOOD_RADIUS_METERS;
   }
-  return place.kind === 'town' ? getTownRadiusMeters(getPopulation(place)) : undefined;
+  return toponym.kind === 'town' ? getTownRadiusMeters(getPopulation(toponym)) : undefined;
 }
 
-function listAreaKeys({ name, alternativeNames, kind }: ExtractPlace): string[] {
+function listAreaKeys({ name, alternativeNames, kind }: Toponym): string[] {
   const words = splitFoldedWords(name);
   // "San Francisco" is also typed as "SF".
   const initials = kind === 'town' && words.length > 1 ? [words.map(word => word[0]).join('')] : [];
   return [...[name, ...alternativeNames].flatMap(listLocalityKeys), ...initials];
 }
 
-export function createLocalityFinder(places: ExtractPlace[]): LocalityFinder {
-  const areas = places.flatMap((place): (ExtractPlace & Area & { keys: string[] })[] => {
-    const radiusMeters = getRadiusMeters(place);
-    return radiusMeters ? [{ ...place, radiusMeters, keys: listAreaKeys(place) }] : [];
+export function createLocalityFinder(toponyms: Toponym[]): LocalityFinder {
+  const areas = toponyms.flatMap((toponym): (Toponym & Area & { keys: string[] })[] => {
+    const radiusMeters = getRadiusMeters(toponym);
+    return radiusMeters ? [{ ...toponym, radiusMeters, keys: listAreaKeys(toponym) }] : [];
   });
   const towns = areas.filter(area => area.kind === 'town');
   const neighbourhoods = areas.filter(area => area.kind === 'neighbourhood');

@@ -7,7 +7,7 @@ function buildAddress(fields = {}) {
 }
 
 function groupAddresses(addresses) {
-  return groupStreets({ bounds: { west: -121, south: 43, east: -119, north: 45 }, roads: [], places: [], addresses });
+  return groupStreets({ bounds: { west: -121, south: 43, east: -119, north: 45 }, roads: [], toponyms: [], addresses });
 }
 
 function listAddressRows(addresses) {

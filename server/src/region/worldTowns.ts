@@ -11,7 +11,7 @@ export interface WorldTown extends GazetteerEntry {
 /** The town list has one name for each town, mostly in English. These are other names of large cities. */
 const ALIASES: Partial<Record<string, string[]>> = townAliases;
 
-/** GeoNames feature codes of abandoned, destroyed and historical places. */
+/** GeoNames feature codes of abandoned, destroyed and historical toponyms. */
 const FORMER_PLACE_CODES = new Set(['PPLQ', 'PPLW', 'PPLH', 'PPLCH']);
 const CITY_SECTION_CODE = 'PPLX';
 const CITY_SECTION_RADIUS_METERS = 1_000;

@@ -6,7 +6,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { getDefaultWindow } from '../windowAvailability';
 import type { ListingView } from './useListing';
-import { usePlaceOrder } from './usePlaceOrder';
+import { useOrderSubmission } from './useOrderSubmission';
 
 const CLOCK_INTERVAL_MS = 15_000;
 
@@ -17,7 +17,7 @@ export interface OrderDraftOptions {
   isLoaded: boolean;
   preferredWindowId: string | undefined;
   initialQuantity: number;
-  onPlaced(orderId: string): void;
+  onCreated(orderId: string): void;
 }
 
 export interface OrderDraft {
@@ -39,10 +39,10 @@ export function useOrderDraft({
   isLoaded,
   preferredWindowId,
   initialQuantity,
-  onPlaced,
+  onCreated,
 }: OrderDraftOptions): OrderDraft {
   const now = useNow(CLOCK_INTERVAL_MS);
-  const { placeOrder, error, clearError } = usePlaceOrder();
+  const { submitOrder, error, clearError } = useOrderSubmission();
   const { control, formState, handleSubmit } = useSchemaForm(noteFormSchema, { note: '' });
   const allowLeaving = useDiscardGuard(formState.isDirty);
   const [windowId, setWindowId] = useState<string>();
@@ -61,10 +61,10 @@ export function useOrderDraft({
 
   const submit = handleSubmit(async ({ note }) => {
     const price = { expectedPriceMinor: listing.priceMinor, expectedCurrency: listing.currency };
-    const order = selectedWindow && (await placeOrder({ windowId: selectedWindow.id, quantity, note, ...price }));
+    const order = selectedWindow && (await submitOrder({ windowId: selectedWindow.id, quantity, note, ...price }));
     if (order) {
       allowLeaving();
-      onPlaced(order.id);
+      onCreated(order.id);
     }
   });
 

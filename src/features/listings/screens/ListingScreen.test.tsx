@@ -155,7 +155,7 @@ describe('ListingScreen ordering', () => {
     await userEvent.press(getOrderButton());
 
     await waitFor(() =>
-      expect(getCurrentRoute()).toMatchObject({ name: 'Order', params: { orderId: 'order-1', isJustPlaced: true } }),
+      expect(getCurrentRoute()).toMatchObject({ name: 'Order', params: { orderId: 'order-1', isJustCreated: true } }),
     );
   });
 

@@ -45,7 +45,7 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>): Re
       preferredWindowId={cardWindowId}
       initialQuantity={quantity}
       notice={failureNotice}
-      onPlaced={orderId => navigation.replace('Order', { orderId, isJustPlaced: true })}
+      onCreated={orderId => navigation.replace('Order', { orderId, isJustCreated: true })}
     />
   );
 }

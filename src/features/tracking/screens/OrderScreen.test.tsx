@@ -36,7 +36,7 @@ describe("the customer's view", () => {
   it('offers notifications after the order is placed', async () => {
     const permissions = createFakePermissions({ notifications: 'requestable' });
 
-    await renderOrderScreen(REQUESTED, { params: { isJustPlaced: true }, services: { permissions } });
+    await renderOrderScreen(REQUESTED, { params: { isJustCreated: true }, services: { permissions } });
 
     expect(await screen.findByRole('button', { name: 'Allow notifications' })).toBeOnTheScreen();
   });

@@ -16,14 +16,14 @@ import { getOrderRole } from '../../orders/orderParties';
 
 export function OrderScreen({ route, navigation }: ScreenProps<'Order'>): ReactElement {
   const { t } = useTranslation();
-  const { orderId, isJustPlaced } = route.params;
+  const { orderId, isJustCreated } = route.params;
   const { order, error, refetch } = useOrder(orderId);
   const user = useCurrentUser();
   const promptForNotifications = useNotificationPrompt();
   const OrderView = order && getOrderRole(order, user.id) === 'chef' ? ChefOrderView : CustomerOrderView;
 
-  function endPlacementCelebration(): void {
-    navigation.setParams({ isJustPlaced: false });
+  function endCreationCelebration(): void {
+    navigation.setParams({ isJustCreated: false });
     promptForNotifications();
   }
 
@@ -39,8 +39,8 @@ export function OrderScreen({ route, navigation }: ScreenProps<'Order'>): ReactE
           <ScreenBody>{error ? <ErrorState error={error} onRetry={refetch} /> : <OrderSkeleton />}</ScreenBody>
         </Screen>
       )}
-      {isJustPlaced && (
-        <Celebration illustration="pot" title={t('tracking.celebration.placed')} onEnd={endPlacementCelebration} />
+      {isJustCreated && (
+        <Celebration illustration="pot" title={t('tracking.celebration.placed')} onEnd={endCreationCelebration} />
       )}
     </>
   );

@@ -6,14 +6,14 @@ import { useCreateOrderMutation } from '../../../api/orders';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useServices } from '../../../services/ServicesContext';
 
-interface OrderPlacement {
+interface OrderSubmission {
   /** Resolves to undefined after a failure, which error then holds. */
-  placeOrder(request: CreateOrderRequest): Promise<Order | undefined>;
+  submitOrder(request: CreateOrderRequest): Promise<Order | undefined>;
   error: unknown;
   clearError(): void;
 }
 
-export function usePlaceOrder(): OrderPlacement {
+export function useOrderSubmission(): OrderSubmission {
   const { haptics } = useServices();
   const getErrorMessage = useErrorMessage();
   const [createOrder, { error, reset }] = useCreateOrderMutation();
@@ -27,7 +27,7 @@ export function usePlaceOrder(): OrderPlacement {
     return idempotencyKey;
   }
 
-  async function placeOrder(request: CreateOrderRequest): Promise<Order | undefined> {
+  async function submitOrder(request: CreateOrderRequest): Promise<Order | undefined> {
     const result = await createOrder({ ...request, idempotencyKey: getIdempotencyKey(request) });
     if (result.error) {
       haptics.trigger('error');
@@ -36,5 +36,5 @@ export function usePlaceOrder(): OrderPlacement {
     return result.data;
   }
 
-  return { placeOrder, error, clearError: reset };
+  return { submitOrder, error, clearError: reset };
 }
