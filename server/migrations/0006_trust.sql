@@ -55,4 +55,5 @@ RETURN lower(unaccent('unaccent', display_name));
 
 CREATE INDEX ON users USING gin (fold_display_name(display_name) gin_trgm_ops);
 -- The candidates for a top_rated proposal.
-CREATE INDEX ON users (created_at, id) WHERE is_chef AND NOT badges @> '{top_rated}';
+CREATE INDEX ON users (created_at, id)
+WHERE is_chef AND NOT badges @> '{top_rated}' AND rating_count >= 10 AND rating_sum >= rating_count * 4.7;

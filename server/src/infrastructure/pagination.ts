@@ -50,9 +50,10 @@ export function listPageRows<Schema, Table extends keyof Schema, Row>(
   const laterRows = cursor
     ? query.where(sql`(${sql.join(columns)})`, direction === 'asc' ? '>' : '<', sql`(${sql.join(cursor)})`)
     : query;
+  // As a parameter, the limit would be planned as a tenth of the table.
   return laterRows
     .orderBy(sql.join(columns.map(column => sql`${column} ${sql.raw(direction)}`)))
-    .limit(limit + 1)
+    .limit(sql.lit(limit + 1))
     .execute();
 }
 

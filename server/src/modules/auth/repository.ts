@@ -66,7 +66,8 @@ export async function setModeratorRole(database: Database, email: string, isMode
 
 /** A subquery: whether the user's account exists and is not suspended. */
 export function selectIsAccountActive(userId: string | Expression<string>): RawBuilder<boolean> {
-  return sql`exists (select from accounts where accounts.id = ${userId} and accounts.suspended_at is null)`;
+  // As an EXISTS, PostgreSQL can choose to hash every account for one page of rows.
+  return sql`((select suspended_at is null from accounts where accounts.id = ${userId}) is true)`;
 }
 
 export async function isAccountActive(database: Database, accountId: string): Promise<boolean> {

@@ -6,6 +6,7 @@ import type { Tables } from '../../infrastructure/tables';
 import { selectIsAccountActive } from '../auth/repository';
 import { selectHasVerifiedPoint, type UserSummaryRow } from '../users/summary';
 
+// The partial index of the candidates in 0006_trust.sql repeats these two values.
 const TOP_RATED_MIN_RATER_COUNT = 10;
 const TOP_RATED_MIN_AVERAGE = 4.7;
 
@@ -75,8 +76,8 @@ export function listTopRatedCandidates(
     .crossJoin(raters.as('raters'))
     .select('raters.raterCount')
     .where(sql<boolean>`is_chef and not badges @> '{top_rated}'`)
-    .where('ratingCount', '>=', TOP_RATED_MIN_RATER_COUNT)
-    .where(sql<boolean>`rating_sum >= rating_count * ${TOP_RATED_MIN_AVERAGE}::numeric`)
+    .where('ratingCount', '>=', sql.lit(TOP_RATED_MIN_RATER_COUNT))
+    .where(sql<boolean>`rating_sum >= rating_count * ${sql.lit(TOP_RATED_MIN_AVERAGE)}`)
     .where('raters.raterCount', '>=', TOP_RATED_MIN_RATER_COUNT)
     .where('raters.average', '>=', TOP_RATED_MIN_AVERAGE)
     .where(

@@ -23,12 +23,16 @@ export function selectUserSummary(userIdColumn: string): RawBuilder<UserSummaryR
   )`;
 }
 
-/** A subquery: whether the user in the named column has any verified point in service. */
+/**
+ * A subquery: whether the user in the named column has any verified point in service.
+ * "offset 0" keeps PostgreSQL from hashing every verified point for one page of users.
+ */
 export function selectHasVerifiedPoint(userIdColumn: string): RawBuilder<boolean> {
   return sql`exists (
     select from pickup_points as verified_point
     where verified_point.chef_id = ${sql.ref(userIdColumn)}
       and verified_point.verification = 'verified' and verified_point.revoked_at is null
+    offset 0
   )`;
 }
 
