@@ -32,11 +32,13 @@ test('an expired session', async ({ server, openApp, advanceMinutes }) => {
 
 test('a crash on a malformed response', async ({ server, openApp }) => {
   const page = await openApp(await server.createUser());
-  await page.route(/notifications$/, async route =>
-    route.fulfill({ response: await route.fetch(), json: { items: [{ id: 'malformed' }], nextCursor: null } }),
-  );
+  await page.route(/\/me$/, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), badges: null } });
+  });
+  await page.reload();
 
-  await openTab(page, 'Inbox');
+  await openTab(page, 'Profile');
 
   await expect(getText(page, 'Something went wrong')).toBeVisible();
   await captureState(page, 'crash');

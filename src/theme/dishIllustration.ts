@@ -2,7 +2,7 @@ import type { IllustrationName } from './illustrations';
 
 const ILLUSTRATION_BY_KEYWORD: [RegExp, IllustrationName][] = [
   [/noodle|ramen|\bpho\b|fideo/i, 'noodles'],
-  [/soup|stew|chili|sopa|guiso/i, 'pot'],
+  [/soup|stew|chili|chole|sopa|guiso/i, 'pot'],
   [/curry|masala|\bdal\b|biryani|bhaji|chole|tofu/i, 'curry'],
   [/pasta|spaghetti|lasa[gñ]|rigatoni|gnocchi/i, 'pasta'],
   [/taco|burrito|enchilada/i, 'taco'],
@@ -14,7 +14,7 @@ const ILLUSTRATION_BY_KEYWORD: [RegExp, IllustrationName][] = [
   [/\bpie\b|tart/i, 'pie'],
   [/kebab|skewer|tandoori|grill/i, 'skewer'],
   [/bread|loaf|\bpan\b/i, 'bread'],
-  [/rice|risotto|paella|arroz|skillet/i, 'pan'],
+  [/rice|risotto|paella|arroz|skillet|bhaji/i, 'pan'],
 ];
 
 /** The cover of a dish without a photo. */
