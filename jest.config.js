@@ -20,5 +20,7 @@ module.exports = {
   // Metro resolves the package to its source too.
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  // The default on two cores is one process.
+  maxWorkers: 2,
   testTimeout: 60_000,
 };

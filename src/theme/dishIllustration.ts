@@ -3,7 +3,7 @@ import type { IllustrationName } from './illustrations';
 const ILLUSTRATION_BY_KEYWORD: [RegExp, IllustrationName][] = [
   [/noodle|ramen|\bpho\b|fideo/i, 'noodles'],
   [/soup|stew|chili|chole|sopa|guiso/i, 'pot'],
-  [/curry|masala|\bdal\b|biryani|bhaji|chole|tofu/i, 'curry'],
+  [/curry|masala|\bdal\b|biryani|tofu/i, 'curry'],
   [/pasta|spaghetti|lasa[gñ]|rigatoni|gnocchi/i, 'pasta'],
   [/taco|burrito|enchilada/i, 'taco'],
   [/salad|bowl/i, 'salad'],
