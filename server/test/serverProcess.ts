@@ -9,7 +9,8 @@ import { promisify } from 'node:util';
 
 const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '..');
 
-export const BUILT_ENTRY = ['dist/main.js'];
+/** The arguments of the start script. */
+export const BUILT_ENTRY = ['--max-old-space-size=256', 'dist/main.js'];
 export const SOURCE_ENTRY = ['--import', 'tsx', 'src/main.ts'];
 
 export function runNode(nodeArguments: string[], env = {}) {
