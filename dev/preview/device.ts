@@ -14,6 +14,8 @@ export interface DeviceState {
   isSocketBlocked: boolean;
   /** False is an Android build without a Google key. */
   hasNativeMap: boolean;
+  /** The system's text size: 2 doubles it. */
+  fontScale: number;
   clockOffsetSec: number;
 }
 
@@ -53,6 +55,7 @@ export async function startDevice(): Promise<void> {
     isOnline: true,
     isSocketBlocked: false,
     hasNativeMap: true,
+    fontScale: 1,
   });
   device.update({ ...savedState, clockOffsetSec: clock.data.offsetSec });
   window.device = device;

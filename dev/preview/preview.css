@@ -78,23 +78,15 @@ body,
   padding-left: 16px;
 }
 
-.picker {
-  position: fixed;
-  inset: 0;
-  margin: auto;
+.wheel {
+  /* The height of the iOS wheel. */
+  height: 216px;
+  padding: 0 24px;
   border: 0;
-  border-radius: 16px;
+  border-radius: 12px;
   font:
-    16px/24px Inter-Regular,
+    22px Inter-Regular,
     sans-serif;
-}
-.picker :is(input, button) {
-  display: block;
-  box-sizing: border-box;
-  width: 100%;
-  min-height: 44px;
-  margin-top: 8px;
-  font: inherit;
 }
 
 /* react-native-web ignores thumbColor while a switch is on. */
@@ -105,4 +97,9 @@ div:has(> input[role='switch']) > div:nth-child(2) {
 /* A phone's multiline input grows with its text. */
 #root textarea {
   field-sizing: content;
+}
+
+.scaled-text {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
 }

@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { updateDevice } from './fixtures';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const GAP = 16;
@@ -9,24 +10,12 @@ const LARGE_PHONE = { size: { width: 390, height: 844 }, insets: { top: 47, bott
 const SMALL_PHONE = { size: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 
 const VARIANTS = [
-  { name: 'dark-320', colorScheme: 'dark', phone: SMALL_PHONE, textScale: 1 },
-  { name: 'light-320', colorScheme: 'light', phone: SMALL_PHONE, textScale: 1 },
-  { name: 'large-text', colorScheme: 'light', phone: LARGE_PHONE, textScale: 2 },
-  { name: 'dark-390', colorScheme: 'dark', phone: LARGE_PHONE, textScale: 1 },
-  { name: 'light-390', colorScheme: 'light', phone: LARGE_PHONE, textScale: 1 },
+  { name: 'dark-320', colorScheme: 'dark', phone: SMALL_PHONE, fontScale: 1 },
+  { name: 'light-320', colorScheme: 'light', phone: SMALL_PHONE, fontScale: 1 },
+  { name: 'large-text', colorScheme: 'light', phone: LARGE_PHONE, fontScale: 2 },
+  { name: 'dark-390', colorScheme: 'dark', phone: LARGE_PHONE, fontScale: 1 },
+  { name: 'light-390', colorScheme: 'light', phone: LARGE_PHONE, fontScale: 1 },
 ];
-
-/** A browser has no system text size. This ignores maxFontSizeMultiplier, so it is harsher than a phone. */
-function scaleText(page: Page, textScale: number) {
-  return page.evaluate(scale => {
-    for (const element of document.querySelectorAll<HTMLElement>('div[dir="auto"], h1, input, textarea')) {
-      const isFixedSize =
-        getComputedStyle(element).fontFamily.includes('MaterialDesignIcons') ||
-        element.closest('[role="tab"][aria-label]');
-      element.style.zoom = isFixedSize || scale === 1 ? '' : String(scale);
-    }
-  }, textScale);
-}
 
 function waitForFrames(page: Page, frameCount: number) {
   return page.evaluate(async count => {
@@ -56,12 +45,12 @@ export async function captureState(page: Page, name: string) {
   await mkdir(`${OUTPUT_DIRECTORY}/${name}`, { recursive: true });
   const images = [];
 
-  for (const { name: variantName, colorScheme, phone, textScale } of VARIANTS) {
+  for (const { name: variantName, colorScheme, phone, fontScale } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await waitForFrames(page, 2);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
     await page.setViewportSize(phone.size);
-    await scaleText(page, textScale);
+    await updateDevice(page, { fontScale });
     await waitUntilDrawn(page);
     const input = await page.screenshot();
     await writeFile(`${OUTPUT_DIRECTORY}/${name}/${variantName}.png`, input);

@@ -54,6 +54,11 @@ export function DeviceControls({ device, state }: { device: Device; state: Devic
         isChecked={state.hasNativeMap}
         onChange={hasNativeMap => device.update({ hasNativeMap })}
       />
+      <Checkbox
+        label="Large text"
+        isChecked={state.fontScale > 1}
+        onChange={isLarge => device.update({ fontScale: isLarge ? 2 : 1 })}
+      />
       {Object.entries(state.permissions).map(([name, status]) => (
         <Checkbox
           key={name}
