@@ -14,10 +14,10 @@ function buildFormatters({ language = 'en', languageTag = 'en-US', uses24HourClo
 
 describe('formatters', () => {
   it.each([
-    ['2027-01-15T17:30:00-08:00', '2027-01-15T19:00:00-08:00', 'Today, 5:30–7:00 PM'],
-    ['2027-01-16T11:00:00-08:00', '2027-01-16T13:00:00-08:00', 'Tomorrow, 11:00 AM–1:00 PM'],
-    ['2027-01-18T23:00:00-08:00', '2027-01-19T01:00:00-08:00', 'Monday, 11:00 PM–1:00 AM'],
-    ['2027-01-22T17:30:00-08:00', '2027-01-22T19:00:00-08:00', 'Fri, Jan 22, 5:30–7:00 PM'],
+    ['2027-01-15T17:30:00-08:00', '2027-01-15T19:00:00-08:00', 'Today, 5:30–7:00\u00A0PM'],
+    ['2027-01-16T11:00:00-08:00', '2027-01-16T13:00:00-08:00', 'Tomorrow, 11:00\u00A0AM–1:00\u00A0PM'],
+    ['2027-01-18T23:00:00-08:00', '2027-01-19T01:00:00-08:00', 'Monday, 11:00\u00A0PM–1:00\u00A0AM'],
+    ['2027-01-22T17:30:00-08:00', '2027-01-22T19:00:00-08:00', 'Fri, Jan 22, 5:30–7:00\u00A0PM'],
   ])('formats the window from %s to %s as "%s"', (startsAt, endsAt, expectedText) => {
     expect(buildFormatters().formatWindow({ startsAt, endsAt }, TIME_ZONE)).toBe(expectedText);
   });
@@ -49,18 +49,18 @@ describe('formatters', () => {
   });
 
   it.each([
-    [246, '250 m'],
-    [996, '1 km'],
-    [1440, '1.4 km'],
-    [12_600, '13 km'],
+    [246, '250\u00A0m'],
+    [996, '1\u00A0km'],
+    [1440, '1.4\u00A0km'],
+    [12_600, '13\u00A0km'],
   ])('formats %d metres as %s', (distanceMeters, expectedText) => {
     expect(buildFormatters().formatDistance(distanceMeters)).toBe(expectedText);
   });
 
   it.each([
-    [10, '1 min'],
-    [3600, '1 h'],
-    [3900, '1 h 5 min'],
+    [10, '1\u00A0min'],
+    [3600, '1\u00A0h'],
+    [3900, '1\u00A0h 5\u00A0min'],
   ])('formats %d seconds as %s', (durationSec, expectedText) => {
     expect(buildFormatters().formatDuration(durationSec)).toBe(expectedText);
   });

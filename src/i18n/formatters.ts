@@ -4,6 +4,8 @@ import type { Moment } from 'moment';
 import type { Clock } from '../services/types';
 import { moment } from './moment';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 type Time = string | number | Date;
 
 interface TimeRange {
@@ -57,7 +59,7 @@ export function createFormatters({ t, language, languageTag, uses24HourClock, cl
   };
 
   const formatTime: Formatters['formatTime'] = (time, timeZone) =>
-    toMoment(time, timeZone).format(uses24HourClock ? 'HH:mm' : 'h:mm A');
+    toMoment(time, timeZone).format(uses24HourClock ? 'HH:mm' : `h:mm${NO_BREAK_SPACE}A`);
 
   const formatDay: Formatters['formatDay'] = (time, timeZone) => {
     const day = toMoment(time, timeZone).startOf('day');
@@ -106,9 +108,10 @@ export function createFormatters({ t, language, languageTag, uses24HourClock, cl
     formatDistance(distanceMeters) {
       const roundedMeters = Math.round(distanceMeters / 10) * 10;
       if (roundedMeters < 1000) {
-        return `${roundedMeters} m`;
+        return `${roundedMeters}${NO_BREAK_SPACE}m`;
       }
-      return `${(distanceMeters / 1000).toLocaleString(languageTag, { maximumFractionDigits: distanceMeters < 10_000 ? 1 : 0 })} km`;
+      const maximumFractionDigits = distanceMeters < 10_000 ? 1 : 0;
+      return `${(distanceMeters / 1000).toLocaleString(languageTag, { maximumFractionDigits })}${NO_BREAK_SPACE}km`;
     },
     formatMoney: (amountMinor, currency) => formatAmount(amountMinor, currency, getMinorUnitDigits(currency)),
     formatShortMoney(amountMinor, currency) {

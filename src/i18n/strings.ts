@@ -31,7 +31,11 @@ export const en = {
     shortDatePattern: 'ddd, MMM D',
     longDatePattern: 'dddd, MMMM D',
   },
-  units: { minutes: '{{minutes}} min', hours: '{{hours}} h', hoursAndMinutes: '{{hours}} h {{minutes}} min' },
+  units: {
+    minutes: '{{minutes}}\u00A0min',
+    hours: '{{hours}}\u00A0h',
+    hoursAndMinutes: '{{hours}}\u00A0h {{minutes}}\u00A0min',
+  },
   connection: {
     offline: "You're offline.",
     lastUpdated: 'Updated {{time}}',
@@ -182,7 +186,11 @@ export const es: typeof en = {
     shortDatePattern: 'ddd D MMM',
     longDatePattern: 'dddd, D [de] MMMM',
   },
-  units: { minutes: '{{minutes}} min', hours: '{{hours}} h', hoursAndMinutes: '{{hours}} h {{minutes}} min' },
+  units: {
+    minutes: '{{minutes}}\u00A0min',
+    hours: '{{hours}}\u00A0h',
+    hoursAndMinutes: '{{hours}}\u00A0h {{minutes}}\u00A0min',
+  },
   connection: {
     offline: 'Sin conexión.',
     lastUpdated: 'Actualizado: {{time}}',

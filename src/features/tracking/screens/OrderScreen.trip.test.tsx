@@ -171,7 +171,7 @@ describe('live location', () => {
     await pressButton('Send link');
 
     expect(services.links.shareLink).toHaveBeenCalledWith(
-      'Follow my live location on Porchplate until 5:30 PM.',
+      'Follow my live location on Porchplate until 5:30\u00A0PM.',
       'https://api.example/live/token',
     );
   });
