@@ -1,16 +1,23 @@
 import { createStore } from '.';
+import { messagesApi } from '../api/messages';
 import { positionReceived } from '../features/discover/discoverSearchSlice';
 import { createFakeServices } from '../testing/fakeServices';
-import { restorePreferences, saveDeviceState } from './offlineCache';
+import { mockServer } from '../testing/mockServer';
+import { restoreOfflineCache, restorePreferences, saveDeviceState } from './offlineCache';
 import { typedOriginChanged } from './preferencesSlice';
 import { sessionEnded, sessionStarted } from './sessionSlice';
 
 const PARK = { label: 'Founders Park', areaLabel: 'Old Town', kind: 'park', lat: 44.003, lng: -120.005 };
 
+jest.useFakeTimers();
+
 async function saveAfterActions(actions) {
   const services = createFakeServices();
   const store = createStore(services);
-  [sessionStarted('token'), ...actions].forEach(action => store.dispatch(action));
+  for (const action of [sessionStarted('token'), ...actions]) {
+    store.dispatch(action);
+    await jest.advanceTimersByTimeAsync(0);
+  }
   await store.dispatch(saveDeviceState());
   return services;
 }
@@ -38,5 +45,28 @@ describe("Discover's origin on the device", () => {
     const services = await saveAfterActions([positionReceived({ lat: 44.004321, lng: -120 })]);
 
     expect(readStorage(services)).not.toContain('44.004321');
+  });
+});
+
+describe('a message that is still being sent', () => {
+  const draft = { orderId: 'order-1', body: 'Running late', idempotencyKey: 'key-1' };
+
+  beforeEach(() => void mockServer.onPost('/orders/order-1/messages').reply(() => new Promise(() => {})));
+
+  it('is offered for a retry after a cold start', async () => {
+    const store = createStore(await saveAfterActions([messagesApi.endpoints.sendMessage.initiate(draft)]));
+
+    await store.dispatch(restoreOfflineCache());
+
+    expect(store.getState().outbox).toEqual([{ ...draft, error: { code: 'network_error' } }]);
+  });
+
+  it('is erased at sign-out', async () => {
+    const services = await saveAfterActions([
+      messagesApi.endpoints.sendMessage.initiate(draft),
+      sessionEnded('signed_out'),
+    ]);
+
+    expect(readStorage(services)).not.toContain('Running late');
   });
 });

@@ -1,5 +1,6 @@
 import type { AppThunk, RootState } from '.';
 import { api } from '../api/api';
+import { outboxRestored, type OutboxMessage } from '../features/chat/outboxSlice';
 import { discoverCacheChanged, type DiscoverCache } from '../features/discover/discoverCacheSlice';
 import { dataSynced } from './connectionSlice';
 import { preferencesChanged, type Preferences } from './preferencesSlice';
@@ -27,6 +28,7 @@ interface QueryEntry {
 interface OfflineCache {
   queries: QueryEntry[];
   discover: DiscoverCache;
+  outbox?: OutboxMessage[];
   lastSyncedAt: string | null;
 }
 
@@ -49,6 +51,7 @@ export function saveDeviceState(): AppThunk<Promise<void>> {
     const cache: OfflineCache = {
       queries: listCachedQueries(state),
       discover: state.discoverCache,
+      outbox: state.outbox,
       lastSyncedAt: state.connection.lastSyncedAt,
     };
     await Promise.all([
@@ -74,6 +77,7 @@ export function restoreOfflineCache(): AppThunk<Promise<void>> {
       // The endpoints are injected, so the type of the base API knows none of them.
       dispatch(api.util.upsertQueryEntries(cache.queries as never[]));
       dispatch(discoverCacheChanged(cache.discover));
+      dispatch(outboxRestored(cache.outbox ?? []));
       dispatch(dataSynced(cache.lastSyncedAt));
     }
   };

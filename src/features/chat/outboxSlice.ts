@@ -17,6 +17,9 @@ export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
+    // The app was closed during the attempt of a message that has no error.
+    outboxRestored: (_state, { payload: messages }: PayloadAction<OutboxMessage[]>) =>
+      messages.map(message => ({ ...message, error: message.error ?? { code: 'network_error' } })),
     messageDiscarded: (state, { payload: idempotencyKey }: PayloadAction<string>) =>
       state.filter(message => message.idempotencyKey !== idempotencyKey),
   },
@@ -40,4 +43,4 @@ export const outboxSlice = createSlice({
   },
 });
 
-export const { messageDiscarded } = outboxSlice.actions;
+export const { messageDiscarded, outboxRestored } = outboxSlice.actions;
