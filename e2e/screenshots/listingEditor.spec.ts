@@ -45,6 +45,10 @@ test('a first dish', async ({ server, openApp }) => {
   await captureState(page, 'dish-new');
 
   await getButton(page, /10 portions/).click();
+  await getButton(page, /^From/).click();
+  await captureState(page, 'dish-window-time-picker');
+
+  await getButton(page, 'Close').last().click();
   await pickWindowValue(page, 'From', '23:00');
   await getButton(page, 'More').click();
   await captureState(page, 'dish-window');

@@ -49,6 +49,6 @@ export async function tapPinMap(page) {
 /** Opens a row of the pickup time sheet, and answers the picker with a date or a time as an input element takes it. */
 export async function pickWindowValue(page, rowLabel: string, value: string) {
   await getButton(page, new RegExp(`^${rowLabel}`)).click();
-  await page.locator('dialog.picker input').fill(value);
-  await getButton(page, 'OK').click();
+  await page.locator('input.wheel').fill(value);
+  await page.getByRole('dialog').last().getByRole('button', { name: 'Done' }).click();
 }

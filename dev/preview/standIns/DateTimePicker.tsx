@@ -1,45 +1,33 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { createPortal } from 'react-dom';
+import type { ReactElement } from 'react';
+import { DateTimeSheet, type DateTimeWheelProps } from '../../../src/components/DateTimeSheet';
 import { moment } from '../../../src/i18n/moment';
 import type { DateTimePickerProps } from '../../../src/services/types';
+import { useColors, useIsDarkMode } from '../../../src/theme';
 
-export function DateTimePicker({
-  mode,
-  title,
-  initialValue,
-  timeZone,
-  minimumDate,
-  onConfirm,
-  onCancel,
-}: DateTimePickerProps): ReactElement {
-  const dialog = useRef<HTMLDialogElement>(null);
+function InputWheel({ mode, value, timeZone, minimumDate, onChange }: DateTimeWheelProps): ReactElement {
+  const colors = useColors();
+  const colorScheme = useIsDarkMode() ? 'dark' : 'light';
   const formatDate = (time: Date): string => moment.tz(time, timeZone).format('YYYY-MM-DD');
-  const [parts, setParts] = useState({
-    date: formatDate(initialValue),
-    time: moment.tz(initialValue, timeZone).format('HH:mm'),
-  });
+  const parts = { date: formatDate(value), time: moment.tz(value, timeZone).format('HH:mm') };
 
-  useEffect(() => dialog.current?.showModal(), []);
+  function handleChange(text: string): void {
+    const { date, time } = { ...parts, [mode]: text };
+    onChange(moment.tz(`${date} ${time}`, timeZone).toDate());
+  }
 
-  return createPortal(
-    <dialog ref={dialog} className="picker" onCancel={onCancel}>
-      <form action={() => onConfirm(moment.tz(`${parts.date} ${parts.time}`, timeZone).toDate())}>
-        <label>
-          {title}
-          <input
-            required
-            type={mode}
-            min={mode === 'date' && minimumDate ? formatDate(minimumDate) : undefined}
-            value={parts[mode]}
-            onChange={event => setParts({ ...parts, [mode]: event.target.value })}
-          />
-        </label>
-        <button>OK</button>
-        <button type="button" onClick={onCancel}>
-          Cancel
-        </button>
-      </form>
-    </dialog>,
-    document.body,
+  return (
+    <input
+      className="wheel"
+      type={mode}
+      min={mode === 'date' && minimumDate ? formatDate(minimumDate) : undefined}
+      defaultValue={parts[mode]}
+      onChange={({ target }) => target.value && handleChange(target.value)}
+      style={{ color: colors.text, backgroundColor: colors.surfaceMuted, colorScheme }}
+    />
   );
+}
+
+/** The sheet of the iOS app, with the browser's input in place of the wheel. */
+export function DateTimePicker(props: DateTimePickerProps): ReactElement {
+  return <DateTimeSheet {...props} Wheel={InputWheel} />;
 }
