@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { BackHandler } from 'react-native';
 import { pressButton } from '../testing/pressButton';
 import { renderScreen } from '../testing/renderScreen';
 import { Button } from './Button';
@@ -15,6 +16,17 @@ function ScreenWithSheet({ navigation }) {
 }
 
 describe('Sheet', () => {
+  it("takes Android's back button from its screen", () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    const { getCurrentRoute } = renderScreen(ScreenWithSheet);
+    const listeners = addEventListener.mock.calls.map(([, listener]) => listener);
+
+    act(() => void listeners.reverse().some(listener => listener()));
+
+    expect(screen.queryByText('Filters')).toBeNull();
+    expect(getCurrentRoute().name).toBe('Subject');
+  });
+
   it('closes when its screen loses focus', async () => {
     renderScreen(ScreenWithSheet);
 
