@@ -38,5 +38,7 @@ export interface MapViewProps {
   isInteractive?: boolean;
   onPress?(coordinates: Coordinates): void;
   onMarkerPress?(markerId: string): void;
+  /** Called after the camera has moved, with the ground distance of one screen point. */
+  onScaleChange?(metersPerPoint: number): void;
   style?: StyleProp<ViewStyle>;
 }

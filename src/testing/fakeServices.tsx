@@ -4,9 +4,9 @@ import type { DateTimePickerProps, SocketListeners } from '../services/types';
 import { NOW, POSITION } from './factories';
 
 /** Has the test ID "map". A test taps it with fireEvent(map, 'press', coordinates). */
-function FakeMapView({ accessibilityLabel, markers = [], area, onPress, onMarkerPress }: MapViewProps) {
+function FakeMapView({ accessibilityLabel, markers = [], area, onPress, onMarkerPress, onScaleChange }: MapViewProps) {
   return (
-    <View testID="map" aria-label={accessibilityLabel} onPress={onPress}>
+    <View testID="map" aria-label={accessibilityLabel} onPress={onPress} onScaleChange={onScaleChange}>
       {area && <View testID="map-area" />}
       {markers.map(marker => (
         <Pressable

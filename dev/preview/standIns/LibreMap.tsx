@@ -57,6 +57,7 @@ export function LibreMap({
   isInteractive = true,
   onPress,
   onMarkerPress,
+  onScaleChange,
   style,
 }: MapViewProps): ReactElement {
   const container = useRef<HTMLDivElement>(null);
@@ -66,6 +67,9 @@ export function LibreMap({
   const overlayJson = JSON.stringify(createOverlay({ area, route }));
 
   const handlePress = useEffectEvent((lat: number, lng: number) => onPress?.({ lat, lng }));
+  const reportScale = useEffectEvent((movedMap: Map) =>
+    onScaleChange?.(movedMap.unproject([0, 0]).distanceTo(movedMap.unproject([1, 0]))),
+  );
   const frameCamera = useEffectEvent(() => {
     const { top, bottom } = insets ?? { top: 0, bottom: 0 };
     const { clientWidth, clientHeight } = container.current!;
@@ -93,6 +97,7 @@ export function LibreMap({
         originalEvent.target === createdMap.getCanvas() && handlePress(lngLat.lat, lngLat.lng),
     );
     createdMap.on('resize', () => frameCamera());
+    createdMap.on('moveend', () => reportScale(createdMap));
     // The screenshots wait for this attribute.
     createdMap.on('render', () => element.setAttribute('data-map-state', 'drawing'));
     createdMap.on('idle', () => element.setAttribute('data-map-state', 'idle'));

@@ -2,13 +2,27 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { MapMarker } from '../../services/mapTypes';
-import { createStyles, RADIUS, SPACING, useColors } from '../../theme';
+import { createStyles, RADIUS, TYPOGRAPHY, useColors } from '../../theme';
 import { Text } from '../Text';
 
 export const PIN_HEIGHT = 44;
 
 const PIN_WIDTH = 34;
 const PIN_OUTLINE = 'M17 42.5C10.5 34 1.5 25.5 1.5 17a15.5 15.5 0 0 1 31 0c0 8.5-9 17-15.5 25.5Z';
+
+const MAX_LABEL_FONT_SCALE = 1.4;
+const LABEL_PADDING = { horizontal: 10, vertical: 6 };
+/** The mean advance of a price's characters in the label's font. */
+const LABEL_CHARACTER_WIDTH = 8.5;
+
+/** The size of a "label" marker in points, with its border. */
+export function estimateLabelSize(textLength: number, fontScale: number): { width: number; height: number } {
+  const scale = Math.min(fontScale, MAX_LABEL_FONT_SCALE);
+  return {
+    width: textLength * LABEL_CHARACTER_WIDTH * scale + 2 * LABEL_PADDING.horizontal + 2,
+    height: TYPOGRAPHY.labelStrong.lineHeight * scale + 2 * LABEL_PADDING.vertical + 2,
+  };
+}
 
 function PinMarker(): ReactElement {
   const colors = useColors();
@@ -50,7 +64,7 @@ function LabelMarker({ text, isSelected }: Pick<MapMarker, 'text' | 'isSelected'
         variant="labelStrong"
         color={isSelected ? 'onPrimary' : 'text'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       >
         {text}
       </Text>
@@ -84,8 +98,8 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.primary,
   },
   label: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 6,
+    paddingHorizontal: LABEL_PADDING.horizontal,
+    paddingVertical: LABEL_PADDING.vertical,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
     borderColor: colors.fieldBorder,

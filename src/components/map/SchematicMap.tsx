@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { MapCamera, MapViewProps } from '../../services/mapTypes';
@@ -35,6 +35,9 @@ function SchematicContent(props: MapViewProps & { layout: LayoutRectangle }): Re
   const fittedViewport = fitViewport(camera, visibleArea, isInteractive ? CONTROLS_MARGIN : 0);
   const hasUserMoved = userView?.camera === camera;
   const viewport = hasUserMoved ? userView.viewport : fittedViewport;
+
+  const { onScaleChange } = props;
+  useEffect(() => onScaleChange?.(viewport.metersPerPoint), [onScaleChange, viewport.metersPerPoint]);
 
   function updateViewport(transform: (current: Viewport) => Viewport): void {
     setUserView(current => ({

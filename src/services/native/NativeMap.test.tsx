@@ -54,6 +54,15 @@ describe.each(['ios', 'android'])('on %s', platform => {
     ]);
   });
 
+  it('reports the scale of the region that the camera rests on', () => {
+    const onScaleChange = jest.fn();
+    const { map } = renderReadyMap({ onScaleChange }, { width: 400, height: 800 });
+
+    fireEvent(map, 'regionChangeComplete', { latitude: 60, longitude: 10, latitudeDelta: 0.04, longitudeDelta: 0.04 });
+
+    expect(onScaleChange).toHaveBeenCalledWith(expect.closeTo(5.56));
+  });
+
   it('shrinks the padding to fit a thumbnail', () => {
     const { fitToCoordinates } = renderReadyMap({}, { width: 108, height: 84 });
 

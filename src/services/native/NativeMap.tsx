@@ -2,7 +2,12 @@ import type { Coordinates } from '@porchplate/contract';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import MapView, { Circle, Marker, Polyline, type LatLng, type MapPressEvent, type Region } from 'react-native-maps';
-import { getCameraBounds, getFramePadding, type CameraBounds } from '../../components/map/cameraBounds';
+import {
+  getCameraBounds,
+  getFramePadding,
+  getMetersPerLongitudeDegree,
+  type CameraBounds,
+} from '../../components/map/cameraBounds';
 import { getMarkerAnchor, getMarkerZIndex } from '../../components/map/markerAnchor';
 import { MarkerView, PIN_HEIGHT } from '../../components/map/MarkerView';
 import { getAreaStyle, getRouteStyle } from '../../components/map/overlayStyles';
@@ -68,6 +73,10 @@ function NativeMapContent(props: MapViewProps & { layout: LayoutRectangle }): Re
     }
   }, [isMapReady, camera.key]);
 
+  function handleRegionChange({ latitude, longitudeDelta }: Region): void {
+    props.onScaleChange?.((longitudeDelta * getMetersPerLongitudeDegree(latitude)) / layout.width);
+  }
+
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action !== 'marker-press') {
       onPress?.({ lat: nativeEvent.coordinate.latitude, lng: nativeEvent.coordinate.longitude });
@@ -90,6 +99,7 @@ function NativeMapContent(props: MapViewProps & { layout: LayoutRectangle }): Re
       poiClickEnabled={false}
       onMapReady={() => setIsMapReady(true)}
       onPress={handlePress}
+      onRegionChangeComplete={handleRegionChange}
       style={StyleSheet.absoluteFill}
     >
       {area && <Circle center={toLatLng(area.centre)} radius={area.radiusMeters} {...getAreaStyle(colors)} />}

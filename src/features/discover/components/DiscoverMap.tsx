@@ -3,16 +3,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { listPageItems } from '../../../api/pages';
-import { useFormatters } from '../../../i18n/useFormatters';
 import type { MapCamera, MapMarker } from '../../../services/mapTypes';
 import { useServices } from '../../../services/ServicesContext';
 import { SPACING } from '../../../theme';
-import { groupCardsByLocation, type CardGroup } from '../groupCardsByLocation';
+import { clusterCards } from '../clusterCards';
 import type { DiscoverResults } from '../hooks/useDiscoverResults';
+import { usePriceMarkers } from '../hooks/usePriceMarkers';
 import { MapResultSheet } from './MapResultSheet';
 
 const MIN_SPAN_METERS = 1200;
-/** The camera frames one of the nearest markers for each such height of the map, so that few overlap. */
+/** The camera frames one of the nearest markers for each such height of the map, so that few are joined. */
 const HEIGHT_PER_FRAMED_MARKER = 56;
 const COLLAPSED_SHEET_RATIO = 0.36;
 /** The sheet's header and one row. */
@@ -21,38 +21,23 @@ const MIN_COLLAPSED_SHEET_HEIGHT = 160;
 export function DiscoverMap({ origin, results }: { origin: Coordinates; results: DiscoverResults }): ReactElement {
   const { t } = useTranslation();
   const { MapView } = useServices();
-  const { formatMoney, formatShortMoney } = useFormatters();
   const [containerHeight, setContainerHeight] = useState(0);
-  const [selectedGroupId, setSelectedGroupId] = useState<string>();
+  const [metersPerPoint, setMetersPerPoint] = useState(0);
+  const [selectedCardId, setSelectedCardId] = useState<string>();
 
   const cards = listPageItems(results.currentData);
-  const groups = groupCardsByLocation(cards);
-  const selectedGroup = groups.find(group => group.id === selectedGroupId);
+  const priceMarkers = usePriceMarkers(cards, metersPerPoint);
+  // A marker's id is that of its first card, so the selection follows the card when a zoom joins two markers.
+  const selectedMarker = priceMarkers.find(marker => marker.cards.some(card => card.id === selectedCardId));
   const sheetHeight = Math.max(MIN_COLLAPSED_SHEET_HEIGHT, Math.round(containerHeight * COLLAPSED_SHEET_RATIO));
-
-  function createPriceMarker({ id, cards: groupCards, cheapestCard }: CardGroup): MapMarker {
-    const price = formatMoney(cheapestCard.priceMinor, cheapestCard.currency);
-    const shortPrice = formatShortMoney(cheapestCard.priceMinor, cheapestCard.currency);
-    const count = groupCards.length;
-    return {
-      id,
-      kind: 'label',
-      coordinates: cheapestCard.location,
-      text: count > 1 ? t('discover.map.groupMarker', { price: shortPrice }) : shortPrice,
-      accessibilityLabel:
-        count > 1
-          ? t('discover.map.groupMarkerLabel', { count, price })
-          : t('discover.map.marker', { name: cheapestCard.name, price }),
-      isSelected: id === selectedGroupId,
-    };
-  }
 
   const markers: MapMarker[] = [
     { id: 'origin', kind: 'position', coordinates: origin, accessibilityLabel: t('discover.map.origin') },
-    ...groups.map(createPriceMarker),
+    ...priceMarkers.map(marker => ({ ...marker, isSelected: marker === selectedMarker })),
   ];
-  const framedGroupCount = Math.max(1, Math.floor((containerHeight - sheetHeight) / HEIGHT_PER_FRAMED_MARKER));
-  const points = [origin, ...groups.slice(0, framedGroupCount).map(group => group.cheapestCard.location)];
+  const framedLocationCount = Math.max(1, Math.floor((containerHeight - sheetHeight) / HEIGHT_PER_FRAMED_MARKER));
+  const locations = clusterCards(cards).map(cluster => cluster.location);
+  const points = [origin, ...locations.slice(0, framedLocationCount)];
   const camera: MapCamera = {
     key: points.map(formatQueryCoordinates).join(';'),
     points,
@@ -73,15 +58,16 @@ export function DiscoverMap({ origin, results }: { origin: Coordinates; results:
             camera={camera}
             markers={markers}
             insets={{ top: 0, bottom: sheetHeight }}
-            onPress={() => setSelectedGroupId(undefined)}
-            onMarkerPress={setSelectedGroupId}
+            onPress={() => setSelectedCardId(undefined)}
+            onMarkerPress={setSelectedCardId}
+            onScaleChange={setMetersPerPoint}
             style={StyleSheet.absoluteFill}
           />
           <MapResultSheet
             results={results}
-            cards={selectedGroup?.cards ?? cards}
+            cards={selectedMarker?.cards ?? cards}
             collapsedHeight={sheetHeight}
-            onShowAll={selectedGroup && (() => setSelectedGroupId(undefined))}
+            onShowAll={selectedMarker && (() => setSelectedCardId(undefined))}
           />
         </>
       )}

@@ -157,6 +157,24 @@ describe('DiscoverScreen map', () => {
     ]);
   });
 
+  it('joins the markers that would overlap after a zoom out', async () => {
+    await renderDiscoverScreen(cards);
+    await openMap();
+
+    fireEvent(screen.getByTestId('map'), 'scaleChange', 100);
+
+    expect(screen.getByTestId('marker-label')).toHaveAccessibleName('3 dishes from $9.00');
+  });
+
+  it('keeps markers apart while there is room for both', async () => {
+    await renderDiscoverScreen(cards);
+    await openMap();
+
+    fireEvent(screen.getByTestId('map'), 'scaleChange', 10);
+
+    expect(screen.getAllByTestId('marker-label')).toHaveLength(2);
+  });
+
   it('omits zero cents from a marker', async () => {
     await renderDiscoverScreen(cards);
 
