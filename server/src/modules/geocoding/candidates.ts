@@ -1,12 +1,12 @@
 import type { GeocodeResult } from '@porchplate/contract';
 import type { Database } from '../../infrastructure/database';
-import { hasOnlyPostcodeBefore, type NameMatch } from './nameMatches';
+import { readHouseNumber, type HouseNumber } from './houseNumber';
+import type { NameMatch } from './nameMatches';
 import { isContextOf, listCodeTokens, listContextKeys } from './queryContext';
-import { isHouseNumberToken, type QueryToken } from './queryParser';
-import { findIntersections, findNearestHouseNumbers } from './repository';
-import type { AddressRow } from './tables';
+import { hasOnlyPostcodeBefore, type QueryToken } from './queryParser';
+import { findIntersections } from './repository';
 import { CONNECTOR_WORDS } from './vocabulary';
-import { hasDigit, parseNumericPart, splitFoldedWords } from './words';
+import { splitFoldedWords } from './words';
 
 /** A result that accounts for every token of the query. */
 export interface Candidate extends GeocodeResult {
@@ -14,14 +14,6 @@ export interface Candidate extends GeocodeResult {
   score: number;
 }
 
-interface AddressReading {
-  street: NameMatch;
-  houseNumber: string;
-  numericPart: number;
-  trailingTokens: QueryToken[];
-}
-
-const MAX_ADDRESS_READING_COUNT = 24;
 const ADDRESS_BONUS = 4;
 const INTERSECTION_BONUS = 2;
 const EXACT_HOUSE_NUMBER_BONUS = 0.2;
@@ -49,30 +41,13 @@ export function listEntryCandidates(tokens: QueryToken[], matches: NameMatch[]):
   });
 }
 
-/** Takes the house number from before the street's name, or else from after it. */
-function readAddress(tokens: QueryToken[], street: NameMatch): AddressReading | undefined {
-  const { startIndex, endIndex, entry } = street;
-  const isNumberFirst = startIndex > 0;
-  const hasLetterSuffix = isHouseNumberToken(tokens, endIndex + 1) && !hasDigit(tokens[endIndex + 1]?.text ?? '');
-  const [numberStart, numberEnd] = isNumberFirst ? [0, startIndex] : [endIndex, endIndex + (hasLetterSuffix ? 2 : 1)];
-  const numberTexts = tokens.slice(numberStart, numberEnd).map(token => token.text);
-  const trailingTokens = tokens.slice(Math.max(endIndex, numberEnd));
-  // Of "4/123" and "10-12", the number beside the name is the house's.
-  const numericPart = parseNumericPart(numberTexts.findLast(hasDigit) ?? '');
-
-  const isHouseNumber = numberTexts.every((_, offset) => isHouseNumberToken(tokens, numberStart + offset));
-  return entry.kind === 'street' && isHouseNumber && numericPart !== undefined && isContextOf(entry, trailingTokens)
-    ? { street, houseNumber: numberTexts.join(''), numericPart, trailingTokens }
-    : undefined;
-}
-
-function createAddressCandidate(reading: AddressReading, addresses: AddressRow[]): Candidate {
-  const { street, houseNumber, numericPart, trailingTokens } = reading;
+function createAddressCandidate(street: NameMatch, houseNumber: HouseNumber, trailingTokens: QueryToken[]): Candidate {
+  const addresses = street.entry.addresses ?? [];
   const score = street.score - TRAILING_TOKEN_PENALTY * trailingTokens.length;
   const [address] = addresses
-    .filter(row => row.numericPart === numericPart)
+    .filter(row => row.numericPart === houseNumber.numericPart)
     .map((row): Candidate => {
-      const isExact = splitFoldedWords(row.houseNumber).join('') === houseNumber;
+      const isExact = splitFoldedWords(row.houseNumber).join('') === houseNumber.text;
       const localityWords = splitFoldedWords(`${row.areaLabel} ${row.postcode}`);
       const localityCount = trailingTokens.filter(token => localityWords.includes(token.text)).length;
       const bonus = ADDRESS_BONUS + (isExact ? EXACT_HOUSE_NUMBER_BONUS : 0) + LOCALITY_TOKEN_BONUS * localityCount;
@@ -88,23 +63,14 @@ function createAddressCandidate(reading: AddressReading, addresses: AddressRow[]
   return { kind: 'street', label: street.entry.label, areaLabel, lat, lng, score: score - UNKNOWN_NUMBER_PENALTY };
 }
 
-export async function findAddressCandidates(
-  database: Database,
-  tokens: QueryToken[],
-  matches: NameMatch[],
-): Promise<Candidate[]> {
-  const readings = matches.flatMap(match => readAddress(tokens, match) ?? []).slice(0, MAX_ADDRESS_READING_COUNT);
-  if (readings.length === 0) {
-    return [];
-  }
-  const requests = readings.map(({ street, numericPart }) => ({ streetId: street.entry.entryId, numericPart }));
-  const addresses = await findNearestHouseNumbers(database, requests);
-  return readings.map((reading, index) =>
-    createAddressCandidate(
-      reading,
-      addresses.filter(address => address.requestIndex === index),
-    ),
-  );
+export function listAddressCandidates(tokens: QueryToken[], matches: NameMatch[]): Candidate[] {
+  return matches.flatMap(match => {
+    const houseNumber = match.entry.kind === 'street' ? readHouseNumber(tokens, match) : undefined;
+    const trailingTokens = tokens.slice(houseNumber?.addressEndIndex);
+    return houseNumber && isContextOf(match.entry, trailingTokens)
+      ? createAddressCandidate(match, houseNumber, trailingTokens)
+      : [];
+  });
 }
 
 export async function findIntersectionCandidates(

@@ -1,56 +1,68 @@
 import type { Database } from '../../infrastructure/database';
 import type { QueryToken } from './queryParser';
-import { findKnownWords } from './repository';
+import { findSimilarWords, type SimilarWords } from './repository';
 import { EXPANSIONS, GENERIC_WORDS } from './vocabulary';
 import { expandCompoundWord, hasDigit } from './words';
 
-// Corrections are lookups of single edits, since similarity misses short words: "oka" and "oak" share 1 trigram of 7.
+// Corrections are single edits, since similarity misses short words: "oka" and "oak" share 1 trigram of 7.
 
 const CORRECTABLE_WORD = /^(?=.*\D).{1,24}$/;
 const MAX_CORRECTED_TOKEN_COUNT = 8;
-const MAX_CORRECTIONS_PER_TOKEN = 30;
+const MAX_CORRECTIONS_PER_SOURCE = 40;
 
-/** Every word at one deletion, transposition, substitution or insertion of a letter. Digits are never edited. */
-function listSingleEdits(word: string): string[] {
-  const letters = [...new Set(`abcdefghijklmnopqrstuvwxyz${word.replace(/\d/g, '')}`)];
-  const edits = new Set<string>();
-  for (let index = 0; index <= word.length; index++) {
-    const head = word.slice(0, index);
-    const tail = word.slice(index);
-    letters.forEach(letter => edits.add(head + letter + tail));
-    if (tail && !hasDigit(tail.charAt(0))) {
-      edits.add(head + tail.slice(1));
-      edits.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
-      letters.forEach(letter => edits.add(head + letter + tail.slice(1)));
-    }
+const STREET_TYPE_ABBREVIATIONS = [...EXPANSIONS].flatMap(([abbreviation, words]) =>
+  words.filter(word => GENERIC_WORDS.has(word)).map(streetType => ({ abbreviation, streetType })),
+);
+
+/** Whether one deletion, insertion, substitution or transposition turns typedWord into word. A digit is never changed. */
+function isSingleEdit(typedWord: string, word: string): boolean {
+  let startIndex = 0;
+  while (startIndex < typedWord.length && typedWord[startIndex] === word[startIndex]) {
+    startIndex++;
   }
-  edits.delete(word);
-  return [...edits];
+  const typedTail = typedWord.slice(startIndex);
+  const tail = word.slice(startIndex);
+  const isTypedLetter = typedTail !== '' && !hasDigit(typedTail.charAt(0));
+  const isLetter = tail !== '' && !hasDigit(tail.charAt(0));
+  return (
+    (isTypedLetter && typedTail.slice(1) === tail) ||
+    (isLetter && typedTail === tail.slice(1)) ||
+    (isTypedLetter && isLetter && typedTail.slice(1) === tail.slice(1)) ||
+    (isTypedLetter && typedTail.charAt(1) + typedTail.charAt(0) + typedTail.slice(2) === tail)
+  );
 }
 
-function listTokenEdits({ text }: QueryToken): Set<string> {
-  const spellings = new Set(CORRECTABLE_WORD.test(text) ? [text, expandCompoundWord(text)] : []);
-  return new Set([...spellings].flatMap(listSingleEdits));
+function listCorrections({ text }: QueryToken, similarWords: SimilarWords): QueryToken['corrections'] {
+  const typedWords = [...new Set([text, expandCompoundWord(text)])];
+  const isCorrection = (word: string): boolean => typedWords.some(typedWord => isSingleEdit(typedWord, word));
+  const selectCorrections = (words: string[]): string[] =>
+    text.length > 1 ? words.filter(isCorrection).slice(0, MAX_CORRECTIONS_PER_SOURCE) : [];
+  const streetTypes = STREET_TYPE_ABBREVIATIONS.filter(({ abbreviation }) => isCorrection(abbreviation));
+  return {
+    region: [
+      ...new Set([...streetTypes.map(({ streetType }) => streetType), ...selectCorrections(similarWords.region)]),
+    ],
+    world: selectCorrections(similarWords.world),
+  };
 }
 
 /** Gives each token that may hold the typo the gazetteer's words, and the street types, that are one edit away. */
 export async function addCorrections(database: Database, tokens: QueryToken[]): Promise<QueryToken[]> {
-  const editsByToken = tokens.slice(0, MAX_CORRECTED_TOKEN_COUNT).map(listTokenEdits);
-  const typedWords = tokens.flatMap(token => token.spellings);
-  const knownWords = await findKnownWords(database, [...typedWords, ...editsByToken.flatMap(edits => [...edits])]);
+  const wordTokens = tokens.filter(token => CORRECTABLE_WORD.test(token.text));
+  const similarWords = await findSimilarWords(
+    database,
+    wordTokens.flatMap(token => token.spellings),
+  );
 
   const isRegionWord = ({ spellings }: QueryToken): boolean =>
-    knownWords.some(({ word, source }) => source === 'region' && spellings.includes(word));
+    spellings.some(word => similarWords.region.includes(word));
   // An unknown word is the typo. Only without one can the typo have produced another real word.
   const hasUnknownWord = tokens.some(token => /^\D{4,}$/.test(token.text) && !isRegionWord(token));
 
   return tokens.map((token, index) => {
-    const edits = editsByToken[index];
-    if (!edits || (hasUnknownWord && isRegionWord(token))) {
-      return token;
-    }
-    const streetTypes = [...edits].flatMap(edit => EXPANSIONS.get(edit) ?? []).filter(word => GENERIC_WORDS.has(word));
-    const words = token.text.length > 1 ? knownWords.map(({ word }) => word).filter(word => edits.has(word)) : [];
-    return { ...token, corrections: [...new Set([...streetTypes, ...words])].slice(0, MAX_CORRECTIONS_PER_TOKEN) };
+    const isCorrectable = index < MAX_CORRECTED_TOKEN_COUNT && wordTokens.includes(token);
+    return isCorrectable && !(hasUnknownWord && isRegionWord(token))
+      ? { ...token, corrections: listCorrections(token, similarWords) }
+      : token;
   });
 }

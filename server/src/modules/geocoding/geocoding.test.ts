@@ -3,6 +3,8 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { anonymous, getBody } from '../../../test/client';
 import { exhaustRateLimits, importDemoTown, resolveQuery } from '../../../test/factories/region';
 import { createCustomer } from '../../../test/factories/users';
+import { context } from '../../../test/testServer';
+import { createNameRows } from '../../region/nameRows';
 
 beforeAll(() => importDemoTown());
 
@@ -37,6 +39,7 @@ describe('an address', () => {
     'Oak Ts 114',
     '114 Oak Street, Adler Falls',
     '114 oak stre',
+    '114 Oak Stret, Alder Falls 97001',
   ])('is found when typed as "%s"', async query => {
     const [first] = await resolveQuery(query);
 
@@ -57,6 +60,16 @@ describe('an address', () => {
     const [first] = await resolveQuery(query);
 
     expect(first.label).toBe(expectedLabel);
+  });
+
+  it('is corrected although its number and typo also read as a postcode and the start of a town', async () => {
+    const town = { id: 1, kind: 'town', name: 'Oak Stretton', lat: 52.5, lng: -2.8, weight: 3, areaLabel: '' };
+    const rows = createNameRows({ ...town, alternativeNames: [], contextKeys: [] }, 'world');
+    await context.database.insertInto('gazetteerNames').values(rows).execute();
+
+    const [first] = await resolveQuery('1837 Oak Stret');
+
+    expect(first.label).toBe('Oak Street');
   });
 
   it('is chosen by its postcode among streets of a similar name', async () => {

@@ -1,12 +1,13 @@
 import type { Coordinates } from '@porchplate/contract';
 import type { Database } from '../../infrastructure/database';
+import { readHouseNumber } from './houseNumber';
 import { listPhrases, type Phrase, type QueryToken } from './queryParser';
-import { findNames, type KeyRange, type RankedNameRow } from './repository';
+import { findNames, type NameProbe, type RankedNameRow } from './repository';
 import type { GazetteerSource, NameRow } from './tables';
 
 /** An entry whose name is the query's tokens from startIndex up to endIndex (exclusive). */
 export interface NameMatch {
-  entry: NameRow;
+  entry: RankedNameRow;
   startIndex: number;
   endIndex: number;
   score: number;
@@ -22,9 +23,15 @@ const MIN_CORRECTED_KEY_LENGTH = 4;
 const UNAMBIGUOUS_KEY_LENGTH = 7;
 const WELL_KNOWN_WEIGHT = 5;
 
-function createKeyRange({ searchKey, allowsPrefix }: Phrase, source: GazetteerSource): KeyRange {
+function createProbe(tokens: QueryToken[], phrase: Phrase): NameProbe {
+  const { source, searchKey, allowsPrefix } = phrase;
   const isPrefixSearch = allowsPrefix && searchKey.length >= MIN_PREFIX_LENGTH[source];
-  return { source, firstKey: searchKey, lastKey: isPrefixSearch ? searchKey + LAST_CODE_POINT : searchKey };
+  return {
+    source,
+    firstKey: searchKey,
+    lastKey: isPrefixSearch ? searchKey + LAST_CODE_POINT : searchKey,
+    numericPart: readHouseNumber(tokens, phrase)?.numericPart,
+  };
 }
 
 function isCredibleCorrection({ searchKey }: Phrase, entry: NameRow): boolean {
@@ -41,31 +48,18 @@ function createMatch(phrase: Phrase, entry: RankedNameRow): NameMatch {
   return { entry, startIndex, endIndex, score: entry.prominence - prefixPenalty - correctionPenalty };
 }
 
-/** Whether the token at startIndex starts the query, or follows a postcode as in "10115 Berlin". */
-export function hasOnlyPostcodeBefore(tokens: QueryToken[], startIndex: number): boolean {
-  return tokens.slice(0, startIndex).every(token => /^\d{4,}$/.test(token.text));
-}
-
 /** The entries that any phrase of the query names, best first. */
 export async function findNameMatches(
   database: Database,
   tokens: QueryToken[],
   origin: Coordinates | undefined,
 ): Promise<NameMatch[]> {
-  const probes = listPhrases(tokens).flatMap(phrase => {
-    const sources: GazetteerSource[] = hasOnlyPostcodeBefore(tokens, phrase.startIndex)
-      ? ['region', 'world']
-      : ['region'];
-    return sources.map(source => ({ phrase, range: createKeyRange(phrase, source) }));
-  });
-  const entries = await findNames(
-    database,
-    probes.map(probe => probe.range),
-    origin,
-  );
+  const phrases = listPhrases(tokens);
+  const probes = phrases.map(phrase => createProbe(tokens, phrase));
+  const entries = await findNames(database, probes, origin);
   return entries
     .flatMap(entry => {
-      const phrase = probes[entry.rangeIndex]?.phrase;
+      const phrase = phrases[entry.probeIndex];
       return phrase && (!phrase.isCorrected || isCredibleCorrection(phrase, entry)) ? createMatch(phrase, entry) : [];
     })
     .sort((first, second) => second.score - first.score);

@@ -30,7 +30,7 @@ export function isContextOf(entry: NameRow, trailingTokens: QueryToken[]): boole
   for (const token of trailingTokens) {
     const nextPrefixes = new Set(keyPrefixes.has('') && codeTokens.includes(token) ? [''] : []);
     for (const keyPrefix of keyPrefixes) {
-      for (const word of [...token.spellings, ...token.corrections]) {
+      for (const word of [...token.spellings, ...token.corrections.region, ...token.corrections.world]) {
         const text = joinSearchKey([keyPrefix, word]);
         if (keys.includes(text)) {
           nextPrefixes.add('');

@@ -1,3 +1,4 @@
+import type { GazetteerSource } from './tables';
 import { CONNECTOR_WORDS, EXPANSIONS, UNIT_WORDS } from './vocabulary';
 import { expandCompoundWord, foldWord, hasDigit, joinSearchKey, splitWords, transliterateWord } from './words';
 
@@ -5,12 +6,13 @@ export interface QueryToken {
   text: string;
   /** The folded text and what it may abbreviate. */
   spellings: string[];
-  /** Known words at one edit from a spelling. Empty until the query has failed as typed. */
-  corrections: string[];
+  /** Each source's words at one edit from a spelling. Empty until the query has failed as typed. */
+  corrections: Record<GazetteerSource, string[]>;
 }
 
 /** A run of tokens, from startIndex up to endIndex (exclusive), that may be a name. */
 export interface Phrase {
+  source: GazetteerSource;
   startIndex: number;
   endIndex: number;
   searchKey: string;
@@ -52,7 +54,7 @@ function createToken(word: string): QueryToken {
   const ordinal = formatOrdinal(parseInt(text, 10));
   const ordinals =
     /^\d{1,3}[stndrh]?$/.test(text) && [...text].every(letter => ordinal.includes(letter)) ? [ordinal] : [];
-  return { text, spellings: [...new Set([...spellings, ...ordinals])], corrections: [] };
+  return { text, spellings: [...new Set([...spellings, ...ordinals])], corrections: { region: [], world: [] } };
 }
 
 export function tokenizeQuery(query: string): QueryToken[] {
@@ -71,6 +73,11 @@ export function isHouseNumberToken(tokens: QueryToken[], index: number): boolean
   return /^\d+[a-z½]?$/.test(text) || isLetterSuffix;
 }
 
+/** Whether the token at startIndex starts the query, or follows a postcode as in "10115 Berlin". */
+export function hasOnlyPostcodeBefore(tokens: QueryToken[], startIndex: number): boolean {
+  return tokens.slice(0, startIndex).every(token => /^\d{4,}$/.test(token.text));
+}
+
 /** A name starts the query, or follows a leading house number or the connector of an intersection. */
 function canStartName(tokens: QueryToken[], index: number): boolean {
   const precedingTokens = tokens.slice(0, index);
@@ -81,26 +88,42 @@ function canStartName(tokens: QueryToken[], index: number): boolean {
   );
 }
 
-function listPhrasesFrom(tokens: QueryToken[], startIndex: number): Phrase[] {
+interface PhraseSpelling {
+  searchKey: string;
+  lastWord: string;
+  isCorrected: boolean;
+}
+
+function appendWords(spellings: PhraseSpelling[], words: string[], isCorrection: boolean): PhraseSpelling[] {
+  return spellings.flatMap(({ searchKey, isCorrected }) =>
+    words.map(word => ({
+      searchKey: joinSearchKey([searchKey, word]),
+      lastWord: word,
+      isCorrected: isCorrected || isCorrection,
+    })),
+  );
+}
+
+function listPhrasesFrom(tokens: QueryToken[], startIndex: number, source: GazetteerSource): Phrase[] {
   const phrases: Phrase[] = [];
-  let spellings = [{ words: [] as string[], isCorrected: false }];
+  let spellings: PhraseSpelling[] = [{ searchKey: '', lastWord: '', isCorrected: false }];
+  let allowsCorrection = true;
   tokens.slice(startIndex, startIndex + MAX_PHRASE_TOKEN_COUNT).forEach((token, offset) => {
     const endIndex = startIndex + offset + 1;
     // A phrase holds at most one correction.
+    const uncorrectedSpellings = spellings.filter(({ isCorrected }) => !isCorrected);
     spellings = [
-      ...spellings.flatMap(({ words, isCorrected }) =>
-        token.spellings.map(word => ({ words: [...words, word], isCorrected })),
-      ),
-      ...spellings
-        .filter(({ isCorrected }) => !isCorrected)
-        .flatMap(({ words }) => token.corrections.map(word => ({ words: [...words, word], isCorrected: true }))),
+      ...appendWords(allowsCorrection ? spellings : uncorrectedSpellings, token.spellings, false),
+      ...appendWords(allowsCorrection ? uncorrectedSpellings : [], token.corrections[source], true),
     ].slice(0, MAX_SPELLINGS_PER_PHRASE);
+    // A corrected name ends at most one word after a number, as "24 Stret" does. A longer one is an address.
+    allowsCorrection &&= offset === 0 || !isHouseNumberToken(tokens, endIndex - 2);
 
-    for (const { words, isCorrected } of spellings) {
+    for (const { searchKey, lastWord, isCorrected } of spellings) {
       // A number after a name is a house number or a postcode, not an unfinished word.
-      const isUnfinished = endIndex === tokens.length && words.at(-1) === token.text;
+      const isUnfinished = endIndex === tokens.length && lastWord === token.text;
       const allowsPrefix = isUnfinished && !(offset > 0 && hasDigit(token.text));
-      phrases.push({ startIndex, endIndex, searchKey: joinSearchKey(words), allowsPrefix, isCorrected });
+      phrases.push({ source, startIndex, endIndex, searchKey, allowsPrefix, isCorrected });
     }
   });
   return phrases;
@@ -111,7 +134,10 @@ export function listPhrases(tokens: QueryToken[]): Phrase[] {
   return tokens
     .flatMap((_, index) => (canStartName(tokens, index) ? [index] : []))
     .slice(0, MAX_START_COUNT)
-    .flatMap(startIndex => listPhrasesFrom(tokens, startIndex))
+    .flatMap(startIndex => [
+      ...listPhrasesFrom(tokens, startIndex, 'region'),
+      ...(hasOnlyPostcodeBefore(tokens, startIndex) ? listPhrasesFrom(tokens, startIndex, 'world') : []),
+    ])
     .sort((first, second) => first.endIndex - first.startIndex - (second.endIndex - second.startIndex))
     .slice(0, MAX_PHRASE_COUNT);
 }

@@ -1,10 +1,10 @@
 import { calculateDistanceMeters, type GeocodeQuery, type GeocodeResult, type Language } from '@porchplate/contract';
 import type { Database } from '../../infrastructure/database';
-import { findAddressCandidates, findIntersectionCandidates, listEntryCandidates, type Candidate } from './candidates';
+import { findIntersectionCandidates, listAddressCandidates, listEntryCandidates, type Candidate } from './candidates';
 import { addCorrections } from './corrections';
 import { getCountryName } from './countries';
 import { findNameMatches } from './nameMatches';
-import { tokenizeQuery, type QueryToken } from './queryParser';
+import { isHouseNumberToken, tokenizeQuery, type QueryToken } from './queryParser';
 
 const MAX_RESULT_COUNT = 8;
 /** A candidate this far below the best one is noise beside it. */
@@ -16,7 +16,7 @@ const DUPLICATE_POINT_METERS = 300;
 async function findCandidates(database: Database, tokens: QueryToken[], query: GeocodeQuery): Promise<Candidate[]> {
   const matches = await findNameMatches(database, tokens, query.origin);
   return [
-    ...(await findAddressCandidates(database, tokens, matches)),
+    ...listAddressCandidates(tokens, matches),
     ...listEntryCandidates(tokens, matches),
     ...(await findIntersectionCandidates(database, tokens, matches)),
   ];
@@ -44,7 +44,12 @@ function toResult({ label, areaLabel, countryCode, kind, lat, lng }: Candidate, 
   return { label, areaLabel: areaNames.filter(Boolean).join(', '), kind, lat, lng };
 }
 
-/** Corrects spelling only when the query as typed finds nothing, so that a correction never displaces a match. */
+/** "1837 Church Stret" reads as a postcode and the start of Church Stretton, but is more likely a misspelt address. */
+function isDoubtful(candidate: Candidate, tokens: QueryToken[]): boolean {
+  return candidate.kind === 'town' && isHouseNumberToken(tokens, 0);
+}
+
+/** Corrects spelling only when the query as typed finds nothing certain, so that a correction never displaces a match. */
 export async function searchGazetteer(
   database: Database,
   query: GeocodeQuery,
@@ -52,7 +57,7 @@ export async function searchGazetteer(
 ): Promise<GeocodeResult[]> {
   const tokens = tokenizeQuery(query.q);
   let candidates = await findCandidates(database, tokens, query);
-  if (candidates.length === 0) {
+  if (candidates.every(candidate => isDoubtful(candidate, tokens))) {
     candidates = await findCandidates(database, await addCorrections(database, tokens), query);
   }
   return selectBestCandidates(candidates).map(candidate => toResult(candidate, language));

@@ -17,7 +17,7 @@ export interface NameRow extends Coordinates {
   radiusMeters: number | null;
 }
 
-export interface WordRow {
+interface WordRow {
   word: string;
   source: GazetteerSource;
 }
