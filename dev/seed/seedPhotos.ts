@@ -15,10 +15,9 @@ const BACKDROP_COLORS = [
 
 export function renderCover(illustrationName: string, colorIndex = 0): Promise<Buffer> {
   const [centreColor, edgeColor] = BACKDROP_COLORS[colorIndex % BACKDROP_COLORS.length]!;
-  const backdrop = `<svg xmlns="http://www.w3.org/2000/svg" width="780" height="560">
+  const backdrop = `<svg xmlns="http://www.w3.org/2000/svg" width="720" height="460">
     <radialGradient id="glow" r="0.75"><stop stop-color="${centreColor}"/><stop offset="1" stop-color="${edgeColor}"/></radialGradient>
-    <rect width="780" height="560" fill="url(#glow)"/>
-    <circle cx="390" cy="280" r="172" fill="#fff" opacity="0.55"/>
+    <rect width="720" height="460" fill="url(#glow)"/>
   </svg>`;
   return sharp(Buffer.from(backdrop))
     .composite([{ input: path.join(ILLUSTRATION_DIRECTORY, `${illustrationName}.webp`) }])

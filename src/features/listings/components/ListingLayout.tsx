@@ -90,7 +90,7 @@ const useStyles = createStyles(colors => ({
     left: 0,
     right: 0,
     height: 1,
-    boxShadow: `0 0 48px 44px ${colors.scrim}`,
+    boxShadow: `0 0 40px 28px ${colors.scrim}`,
   },
   solidStatusBar: { backgroundColor: colors.surface },
   // Turns the banner's top margin into a gap above the order bar.

@@ -26,12 +26,15 @@ export function AboutScreen(): ReactElement {
               {t('settings.about.version', { version: config.appVersion })}
             </Text>
           </Column>
-          <Section title={t('settings.about.data')} description={t('settings.about.translations')}>
+          <Section title={t('settings.about.data')}>
             <RowGroup>
               {DATA_CREDITS.map(({ subject, notice, url }) => (
                 <LinkRow key={subject} label={t(`settings.about.${subject}`)} description={notice} url={url} />
               ))}
             </RowGroup>
+            <Text variant="detail" color="textMuted">
+              {t('settings.about.translations')}
+            </Text>
           </Section>
           <Section title={t('settings.about.software')}>
             <RowGroup>
