@@ -4,7 +4,7 @@ import { expect, getButton, getText, openTab, test } from './support/fixtures';
 async function signIn(page, server, email: string) {
   await page.getByLabel('E-mail').fill(email);
   await getButton(page, 'Send code').click();
-  await expect(getText(page, 'Check your e-mail')).toBeVisible();
+  await expect(getText(page, 'Check your inbox')).toBeVisible();
   const { data: mails } = await server.api.get('/dev/mail', { params: { to: email } });
   await page.getByLabel('6-digit code').fill(mails.items.at(-1).text.match(/\d{6}/)[0]);
 }

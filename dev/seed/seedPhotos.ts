@@ -15,9 +15,9 @@ const BACKDROP_COLORS = [
 
 export function renderCover(illustrationName: string, colorIndex = 0): Promise<Buffer> {
   const [centreColor, edgeColor] = BACKDROP_COLORS[colorIndex % BACKDROP_COLORS.length]!;
-  const backdrop = `<svg xmlns="http://www.w3.org/2000/svg" width="720" height="460">
+  const backdrop = `<svg xmlns="http://www.w3.org/2000/svg" width="640" height="480">
     <radialGradient id="glow" r="0.75"><stop stop-color="${centreColor}"/><stop offset="1" stop-color="${edgeColor}"/></radialGradient>
-    <rect width="720" height="460" fill="url(#glow)"/>
+    <rect width="640" height="480" fill="url(#glow)"/>
   </svg>`;
   return sharp(Buffer.from(backdrop))
     .composite([{ input: path.join(ILLUSTRATION_DIRECTORY, `${illustrationName}.webp`) }])

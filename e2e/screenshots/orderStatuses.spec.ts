@@ -16,6 +16,7 @@ async function openBothViews({ server, openApp }) {
     for (const [role, page] of Object.entries({ customer: customerPage, chef: chefPage })) {
       await expect(getText(page, expectedText).first()).toBeVisible();
       await expect(page.getByTestId('toast')).toBeHidden();
+      await expect(getText(page, 'All done!')).toBeHidden();
       await captureState(page, `status-${name}-${role}`);
     }
   }

@@ -44,6 +44,8 @@ export async function captureState(page: Page, name: string) {
   const devTools = await page.context().newCDPSession(page);
   await mkdir(`${OUTPUT_DIRECTORY}/${name}`, { recursive: true });
   const images = [];
+  // A component that mounts while the colour scheme changes misses the change.
+  await waitUntilDrawn(page);
 
   for (const { name: variantName, colorScheme, phone, fontScale } of VARIANTS) {
     await page.emulateMedia({ colorScheme });

@@ -1,5 +1,4 @@
 import { fork } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import axios from 'axios';
 import { getDemoEmail } from '../../dev/seed/demoAccounts';
@@ -14,6 +13,7 @@ export async function startTestServer() {
     execArgv: ['--import', 'tsx'],
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
+  let accountCount = 0;
   const exit = once(child, 'exit');
 
   async function receiveMessage() {
@@ -45,7 +45,7 @@ export async function startTestServer() {
     /** A demo user by display name, after seed. */
     signInDemoUser: (displayName: string) => signInUser(serverUrl, getDemoEmail(displayName)),
     /** A signed-in account with no profile. */
-    createAccount: () => signInUser(serverUrl, `${randomUUID()}@example.com`),
+    createAccount: () => signInUser(serverUrl, `neighbour${++accountCount}@example.com`),
     /** user.api is an axios instance that rejects on a refusal. */
     async createUser(profile = {}) {
       const user = await this.createAccount();

@@ -37,5 +37,11 @@ export function Avatar({ user, size = MIN_TARGET_SIZE }: AvatarProps): ReactElem
 }
 
 const useStyles = createStyles(colors => ({
-  circle: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primaryContainer },
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.illustrationBackdrop,
+    backgroundColor: colors.primaryContainer,
+  },
 }));

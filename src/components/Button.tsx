@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { MIN_TARGET_SIZE, RADIUS, SPACING, useColors, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -51,6 +52,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const isBlockedOffline = !useIsOnline() && requiresConnection;
   const [isPending, setIsPending] = useState(false);
   // A second tap can arrive before the state above has rendered.
@@ -92,7 +94,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}
-      {!isBusy && icon && <Icon name={icon} color={foreground} />}
+      {!isBusy && !isLargeText && icon && <Icon name={icon} color={foreground} />}
       <Text variant={size === 'large' ? 'bodyStrong' : 'labelStrong'} color={foreground} align="center">
         {label}
       </Text>

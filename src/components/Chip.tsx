@@ -47,14 +47,14 @@ export function Chip({
 }
 
 const useStyles = createStyles(colors => ({
-  target: { minHeight: MIN_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: MIN_TARGET_SIZE, maxWidth: '100%', justifyContent: 'center', paddingVertical: 3 },
   pill: {
     minHeight: 38,
     paddingHorizontal: 14,
     paddingVertical: SPACING.xs,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
   selectedPill: { borderColor: colors.inverseSurface, backgroundColor: colors.inverseSurface },

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../theme';
 import { Chip } from './Chip';
+import { ChipRow } from './ChipRow';
 
 interface ChipGroupProps<Value> {
   options: readonly Value[];
@@ -24,7 +23,7 @@ export function ChipGroup<Value extends string>({
   }
 
   return (
-    <View style={styles.group}>
+    <ChipRow>
       {options.map(option => (
         <Chip
           key={option}
@@ -34,10 +33,6 @@ export function ChipGroup<Value extends string>({
           onPress={() => toggleValue(option)}
         />
       ))}
-    </View>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.xs / 2 },
-});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useFormatters } from '../i18n/useFormatters';
 import { useAppSelector } from '../store/hooks';
@@ -22,7 +23,7 @@ function SyncTime({ time }: { time: string }): ReactElement {
 }
 
 /** Shows while the device is offline or the socket is down. Offline, it is the reason for every disabled write. */
-export function ConnectionBanner(): ReactElement | null {
+export function ConnectionBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
@@ -32,15 +33,15 @@ export function ConnectionBanner(): ReactElement | null {
     return null;
   }
   return (
-    <Row accessible role="alert" style={styles.banner}>
+    <Row accessible role="alert" style={[styles.banner, style]}>
       <Icon name={isOnline ? 'cloud-sync-outline' : 'cloud-off-outline'} size={18} color="onInverseSurface" />
       <Column isFlexible>
-        <Row align="baseline" justify="space-between" isWrapping style={styles.headline}>
+        <View style={styles.headline}>
           <Text variant="labelStrong" color="onInverseSurface" maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}>
             {t(isOnline ? 'common.connection.reconnecting' : 'common.connection.offline')}
           </Text>
           {syncTime && <SyncTime time={syncTime} />}
-        </Row>
+        </View>
         <Text variant="caption" color="onInverseSurface" maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}>
           {t(isOnline ? 'common.connection.delayedUpdates' : 'common.connection.readOnly')}
         </Text>
@@ -58,5 +59,11 @@ const useStyles = createStyles(colors => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.inverseSurface,
   },
-  headline: { rowGap: 0 },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 }));

@@ -9,7 +9,7 @@ import { Text } from './Text';
 
 const REGULAR_LAYOUT = { backdropSize: 168, gap: 'lg', paddingVertical: SPACING.xl } as const;
 /** Keeps the action in view on a short screen, and with large text. */
-const COMPACT_LAYOUT = { backdropSize: 80, gap: 'md', paddingVertical: 0 } as const;
+const COMPACT_LAYOUT = { backdropSize: 80, gap: 'md', paddingVertical: SPACING.sm } as const;
 const REGULAR_LAYOUT_MIN_HEIGHT = 700;
 
 interface EmptyStateProps {
@@ -54,5 +54,5 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.illustrationBackdrop,
   },
   texts: { maxWidth: 320 },
-  action: { paddingHorizontal: SPACING.xl },
+  action: { minWidth: 168, marginTop: SPACING.xs },
 }));

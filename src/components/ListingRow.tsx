@@ -2,12 +2,14 @@ import type { ListingSummary, PickupWindow } from '@porchplate/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { DishPhoto } from './DishPhoto';
-import { Column, Row } from './Layout';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useFormatters } from '../i18n/useFormatters';
 import { SPACING } from '../theme';
+import { DishPhoto } from './DishPhoto';
+import { Column } from './Layout';
+import { NameAndPrice } from './NameAndPrice';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface ListingRowProps {
   listing: ListingSummary;
@@ -18,17 +20,13 @@ interface ListingRowProps {
 /** A compact entry that opens the listing. */
 export function ListingRow({ listing, pickupWindow, detail }: ListingRowProps): ReactElement {
   const navigation = useNavigation();
-  const { formatMoney, formatWindow } = useFormatters();
+  const { formatWindow } = useFormatters();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable onPress={() => navigation.navigate('Listing', { listingId: listing.id })} style={styles.row}>
-      <DishPhoto name={listing.name} photoUrl={listing.photoUrl} size="thumbnail" height={68} />
+      {!isLargeText && <DishPhoto name={listing.name} photoUrl={listing.photoUrl} size="thumbnail" height={68} />}
       <Column isFlexible style={styles.texts}>
-        <Row justify="space-between" align="flex-start">
-          <Text variant="bodyStrong">{listing.name}</Text>
-          <Text variant="bodyStrong" style={styles.price}>
-            {formatMoney(listing.priceMinor, listing.currency)}
-          </Text>
-        </Row>
+        <NameAndPrice listing={listing} variant="bodyStrong" />
         {pickupWindow && (
           <Text variant="label" color="primary">
             {formatWindow(pickupWindow, listing.timeZone)}
@@ -45,5 +43,4 @@ export function ListingRow({ listing, pickupWindow, detail }: ListingRowProps): 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   texts: { gap: 2 },
-  price: { flexShrink: 0 },
 });

@@ -17,12 +17,14 @@ interface NoticeProps {
 export function Notice({ tone, icon, title, message, action }: NoticeProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
+  // All muted, a neutral notice would look disabled.
+  const emphasisColor = tone === 'neutral' ? 'text' : foreground;
   return (
     <Row align="flex-start" style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} color={foreground} />
-      <Column isFlexible align="flex-start">
+      <Column isFlexible>
         {title && (
-          <Text variant="labelStrong" color={foreground}>
+          <Text variant="labelStrong" color={emphasisColor}>
             {title}
           </Text>
         )}
@@ -31,7 +33,7 @@ export function Notice({ tone, icon, title, message, action }: NoticeProps): Rea
         </Text>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
-            <Text variant="labelStrong" color={foreground} style={styles.actionLabel}>
+            <Text variant="labelStrong" color={emphasisColor} style={styles.actionLabel}>
               {action.label}
             </Text>
           </Touchable>
@@ -43,6 +45,11 @@ export function Notice({ tone, icon, title, message, action }: NoticeProps): Rea
 
 const styles = StyleSheet.create({
   notice: { padding: SPACING.md, borderRadius: RADIUS.control },
-  action: { minHeight: MIN_TARGET_SIZE, marginBottom: -SPACING.md, paddingVertical: SPACING.md },
+  action: {
+    alignSelf: 'flex-start',
+    minHeight: MIN_TARGET_SIZE,
+    marginBottom: -SPACING.md,
+    paddingVertical: SPACING.md,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

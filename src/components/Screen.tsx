@@ -66,7 +66,7 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
 
 const useStyles = createStyles(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  body: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md },
+  body: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.lg },
   footer: {
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.md,

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SCREEN_MARGIN, SPACING } from '../theme';
+import { createStyles, SCREEN_MARGIN, SPACING } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -31,11 +30,12 @@ export function BackButton({ isFloating }: { isFloating?: boolean }): ReactEleme
 
 /** The header of a screen that was pushed on the stack. */
 export function StackHeader({ title, subtitle, children }: HeaderProps & { subtitle?: string }): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <Row gap="xs" style={[styles.stackHeader, { marginTop: insets.top }]}>
       <BackButton />
-      <Column isFlexible>
+      <Column isFlexible style={styles.titles}>
         <Text variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {title}
         </Text>
@@ -52,6 +52,7 @@ export function StackHeader({ title, subtitle, children }: HeaderProps & { subti
 
 /** The large title of a tab. */
 export function TabHeader({ title, children }: HeaderProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <Row justify="space-between" style={[styles.tabHeader, { marginTop: insets.top }]}>
@@ -63,7 +64,14 @@ export function TabHeader({ title, children }: HeaderProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  stackHeader: { minHeight: 52, paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
+const useStyles = createStyles(colors => ({
+  stackHeader: {
+    minHeight: 52,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  titles: { paddingRight: SPACING.sm, paddingVertical: SPACING.xs },
   tabHeader: { minHeight: 60, paddingTop: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
-});
+}));

@@ -2,10 +2,13 @@ import { LIMITS } from '@porchplate/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
-import { createStyles, FONTS, MAX_FONT_SCALE, RADIUS, SPACING, TYPOGRAPHY, useColors } from '../theme';
+import { createStyles, FONTS, RADIUS, SPACING, TYPOGRAPHY, useColors } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+
+/** The placeholder is the field's only label, and must fit on its one line. */
+const MAX_SEARCH_FONT_SCALE = 1.4;
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   /** Shown as the placeholder. */
@@ -26,7 +29,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
         placeholder={label}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.brand}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_SEARCH_FONT_SCALE}
         maxLength={LIMITS.searchQueryMaxLength}
         autoCorrect={false}
         enterKeyHint="search"

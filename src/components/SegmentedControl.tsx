@@ -58,7 +58,7 @@ const useStyles = createStyles(colors => ({
   selectedSegment: {
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: SHADOWS.card,
   },
 }));

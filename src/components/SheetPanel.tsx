@@ -80,7 +80,7 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
               <View collapsable={false}>
                 <View style={styles.handle} />
                 <Row justify="space-between" style={styles.header}>
-                  <Text variant="title" role="heading">
+                  <Text variant="title" role="heading" style={styles.title}>
                     {title}
                   </Text>
                   <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -91,7 +91,7 @@ export function SheetPanel({ title, onClose, children, footer }: SheetPanelProps
               ref={scrollViewRef}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, footer ? styles.contentAboveFooter : null]}
             >
               {children}
             </ScrollView>
@@ -126,6 +126,13 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.border,
   },
   header: { paddingLeft: SCREEN_MARGIN, paddingRight: SPACING.xs, paddingVertical: SPACING.xs },
+  title: { paddingVertical: SPACING.xs },
   content: { gap: SPACING.lg, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.lg },
+  contentAboveFooter: { paddingBottom: SPACING.lg },
+  footer: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

@@ -9,6 +9,7 @@ const TEXT_PAIRS = [
   ...Object.values(TONES),
   { foreground: 'primary', background: 'background' },
   { foreground: 'primary', background: 'surface' },
+  { foreground: 'text', background: 'surfaceRaised' },
   { foreground: 'onPrimary', background: 'primary' },
   { foreground: 'onGradient', background: 'gradientStart' },
   { foreground: 'onGradient', background: 'gradientEnd' },

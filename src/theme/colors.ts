@@ -11,6 +11,8 @@ export const LIGHT_COLORS = {
   background: '#F8F7F5',
   surface: '#FFFFFF',
   surfaceMuted: '#F1EFEC',
+  /** A selected control on surfaceMuted. */
+  surfaceRaised: '#FFFFFF',
   inverseSurface: '#1E2329',
   onInverseSurface: '#FFFFFF',
   text: '#1E2329',
@@ -45,6 +47,7 @@ export const DARK_COLORS: Colors = {
   background: '#141517',
   surface: '#1F2023',
   surfaceMuted: '#2A2C30',
+  surfaceRaised: '#4A4E55',
   inverseSurface: '#F3F4F5',
   onInverseSurface: '#141517',
   text: '#F3F4F5',
@@ -60,7 +63,7 @@ export const DARK_COLORS: Colors = {
   info: '#8DB8FF',
   infoContainer: '#172844',
   star: '#F5C15C',
-  illustrationBackdrop: '#3A2416',
+  illustrationBackdrop: '#6B4630',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 

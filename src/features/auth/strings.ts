@@ -11,7 +11,7 @@ export const en = {
   },
   code: {
     header: 'Sign in',
-    title: 'Check your e-mail',
+    title: 'Check your inbox',
     message: 'Enter the 6-digit code we sent to {{email}}. It works for 10 minutes.',
     label: '6-digit code',
     submit: 'Continue',

@@ -97,6 +97,7 @@ export const en = {
       option: '{{count}} minutes late',
     },
     compose: {
+      placeholder: 'e.g. Please use the side gate today',
       label: 'Message',
       hint: 'Each customer with an accepted order gets it in their own chat.',
       send: 'Send to everyone',
@@ -226,6 +227,7 @@ export const es: typeof en = {
       option: '{{count}} minutos de retraso',
     },
     compose: {
+      placeholder: 'P. ej., hoy entrad por la puerta lateral',
       label: 'Mensaje',
       hint: 'Cada cliente con un pedido aceptado lo recibe en su propio chat.',
       send: 'Enviar a todos',

@@ -1,24 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Gradient } from '../../../components/Gradient';
 import { Illustration } from '../../../components/Illustration';
 import { Column, Row } from '../../../components/Layout';
 import { LightStatusBar } from '../../../components/LightStatusBar';
 import { Text } from '../../../components/Text';
 import { Wordmark } from '../../../components/Wordmark';
-import { RADIUS, SPACING } from '../../../theme';
+import { SPACING } from '../../../theme';
 
 export function SignInHero(): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const illustrationSize = Math.min(width * 0.3, height * 0.13);
 
   return (
-    <Column gap="xs" style={[styles.hero, { paddingTop: insets.top + SPACING.lg }]}>
-      <Gradient />
+    <Column gap="xs" style={styles.hero}>
       <LightStatusBar />
       <Wordmark color="onGradient" />
       <Text color="onGradient">{t('auth.tagline')}</Text>
@@ -38,7 +34,7 @@ export function SignInHero(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, paddingHorizontal: SPACING.xl, paddingBottom: RADIUS.sheet },
+  hero: { flexGrow: 1, paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg },
   illustrations: { flexGrow: 1 },
   left: { transform: [{ rotate: '-10deg' }] },
   right: { transform: [{ rotate: '10deg' }] },

@@ -1,12 +1,13 @@
 import { LIMITS } from '@porchplate/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useVerifyCodeMutation } from '../../../api/auth';
 import { toRequestError } from '../../../api/requestError';
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/FieldError';
 import { Illustration } from '../../../components/Illustration';
-import { Column, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { Screen, ScreenBody, ScreenFooter } from '../../../components/Screen';
 import { StackHeader } from '../../../components/ScreenHeader';
 import { Text } from '../../../components/Text';
@@ -19,6 +20,9 @@ import { sessionStarted } from '../../../store/sessionSlice';
 import { CodeInput } from '../components/CodeInput';
 import { ResendButton } from '../components/ResendButton';
 
+/** On a shorter screen the illustration would push the code under the keyboard. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 780;
+
 export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactElement {
   const { email } = route.params;
   const { t } = useTranslation();
@@ -27,6 +31,8 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
   const getErrorMessage = useErrorMessage();
   const [verifyCode, { error, isLoading, reset }] = useVerifyCodeMutation();
   const [code, setCode] = useState('');
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForIllustration = height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION;
 
   async function submitCode(completeCode: string): Promise<void> {
     const { data } = await verifyCode({ email, code: completeCode, language });
@@ -50,14 +56,14 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactEleme
   return (
     <Screen header={<StackHeader title={t('auth.code.header')} />}>
       <ScreenBody>
-        <Column gap="sm">
-          <Row gap="md">
-            <Illustration name="envelope" size={44} />
-            <Text variant="title" role="heading">
-              {t('auth.code.title')}
-            </Text>
-          </Row>
-          <Text color="textMuted">{t('auth.code.message', { email })}</Text>
+        <Column gap="sm" align="center">
+          {hasRoomForIllustration && <Illustration name="envelope" size={88} />}
+          <Text variant="title" align="center" role="heading">
+            {t('auth.code.title')}
+          </Text>
+          <Text color="textMuted" align="center">
+            {t('auth.code.message', { email })}
+          </Text>
         </Column>
         <CodeInput code={code} isInvalid={toRequestError(error).code === 'invalid_code'} onChange={changeCode} />
         <FieldError message={error && getErrorMessage(error)} />

@@ -2,8 +2,10 @@ import { requestCodeRequestSchema } from '@porchplate/contract';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRequestCodeMutation } from '../../../api/auth';
 import { Button } from '../../../components/Button';
+import { Gradient } from '../../../components/Gradient';
 import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
@@ -22,6 +24,7 @@ import { SignInHero } from '../components/SignInHero';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const language = useLanguage();
   const paddingBottom = useBottomInset() + SPACING.sm;
   const endReason = useAppSelector(state => state.session.endReason);
@@ -42,46 +45,49 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 
   return (
     <Screen>
-      {/* The keyboard shrinks the scroll view, and its end holds the field and the button. */}
-      <ScrollView
-        ref={scrollView}
-        onLayout={() => wasFieldFocused && scrollView.current?.scrollToEnd()}
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <SignInHero />
-        <Column gap="lg" style={[styles.form, { paddingBottom }]}>
-          {endReason === 'account_deleted' && (
-            <Notice tone="success" icon="check-circle-outline" message={t('safety.deletion.done')} />
-          )}
-          {endReason === 'expired' && (
-            <Notice tone="info" icon="information-outline" message={t('auth.signIn.sessionExpired')} />
-          )}
-          <Column gap="xs">
-            <Text variant="title" role="heading">
-              {t('auth.signIn.title')}
-            </Text>
-            <Text color="textMuted">{t('auth.signIn.message')}</Text>
+      <Column isFlexible style={{ paddingTop: insets.top }}>
+        <Gradient />
+        {/* The keyboard shrinks the scroll view, and its end holds the field and the button. */}
+        <ScrollView
+          ref={scrollView}
+          onLayout={() => wasFieldFocused && scrollView.current?.scrollToEnd()}
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <SignInHero />
+          <Column gap="lg" style={[styles.form, { paddingBottom }]}>
+            {endReason === 'account_deleted' && (
+              <Notice tone="success" icon="check-circle-outline" message={t('safety.deletion.done')} />
+            )}
+            {endReason === 'expired' && (
+              <Notice tone="info" icon="information-outline" message={t('auth.signIn.sessionExpired')} />
+            )}
+            <Column gap="xs">
+              <Text variant="title" role="heading">
+                {t('auth.signIn.title')}
+              </Text>
+              <Text color="textMuted">{t('auth.signIn.message')}</Text>
+            </Column>
+            <FormTextField
+              control={control}
+              name="email"
+              label={t('auth.signIn.emailLabel')}
+              placeholder={t('auth.signIn.emailPlaceholder')}
+              icon="email-outline"
+              inputMode="email"
+              autoComplete="email"
+              autoCapitalize="none"
+              autoCorrect={false}
+              enterKeyHint="send"
+              onFocus={() => setWasFieldFocused(true)}
+              onSubmitEditing={() => submit()}
+            />
+            <Button label={t('auth.signIn.submit')} onPress={submit} isLoading={formState.isSubmitting} />
+            <OperatorLinks />
           </Column>
-          <FormTextField
-            control={control}
-            name="email"
-            label={t('auth.signIn.emailLabel')}
-            placeholder={t('auth.signIn.emailPlaceholder')}
-            icon="email-outline"
-            inputMode="email"
-            autoComplete="email"
-            autoCapitalize="none"
-            autoCorrect={false}
-            enterKeyHint="send"
-            onFocus={() => setWasFieldFocused(true)}
-            onSubmitEditing={() => submit()}
-          />
-          <Button label={t('auth.signIn.submit')} onPress={submit} isLoading={formState.isSubmitting} />
-          <OperatorLinks />
-        </Column>
-      </ScrollView>
+        </ScrollView>
+      </Column>
     </Screen>
   );
 }
@@ -89,7 +95,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 const useStyles = createStyles(colors => ({
   content: { flexGrow: 1 },
   form: {
-    marginTop: -RADIUS.sheet,
     padding: SPACING.xl,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../../../components/ErrorState';
 import { IconButton } from '../../../components/IconButton';
-import { Column, Divider } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Screen, ScreenBody, ScreenFooter } from '../../../components/Screen';
 import { StackHeader } from '../../../components/ScreenHeader';
@@ -36,16 +35,13 @@ export function ChatScreen({ route, navigation }: ScreenProps<'Chat'>): ReactEle
   const isChatOpen = IN_PROGRESS_STATUSES.includes(order.status);
 
   const header = (
-    <Column gap="xs">
-      <StackHeader title={otherPartyName} subtitle={`${order.quantity}× ${order.listingName}`}>
-        <IconButton
-          icon="receipt-text-outline"
-          label={t('chat.viewOrder')}
-          onPress={() => navigation.navigate('Order', { orderId }, { pop: true })}
-        />
-      </StackHeader>
-      <Divider />
-    </Column>
+    <StackHeader title={otherPartyName} subtitle={`${order.quantity}× ${order.listingName}`}>
+      <IconButton
+        icon="receipt-text-outline"
+        label={t('chat.viewOrder')}
+        onPress={() => navigation.navigate('Order', { orderId }, { pop: true })}
+      />
+    </StackHeader>
   );
 
   return (

@@ -18,10 +18,13 @@ const SINGLE_TAP_STEPS = [
   { status: 'ready', action: 'ready' },
 ] as const;
 
-const SHARED_BUTTON_PROPS = { size: 'small', requiresConnection: true } as const;
+interface ChefOrderActionsProps {
+  order: Order;
+  size?: 'large' | 'small';
+}
 
 /** The buttons that the transition table allows the chef for the order's status. */
-export function ChefOrderActions({ order }: { order: Order }): ReactElement | null {
+export function ChefOrderActions({ order, size = 'small' }: ChefOrderActionsProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showError = useErrorToast();
@@ -31,6 +34,7 @@ export function ChefOrderActions({ order }: { order: Order }): ReactElement | nu
 
   const canChangeTo = (status: OrderStatus): boolean => isTransitionAllowed(order.status, status, 'chef');
   const nextStep = SINGLE_TAP_STEPS.find(step => canChangeTo(step.status));
+  const buttonProps = { size, requiresConnection: true, style: styles.button };
   const closeSheet = (): void => setOpenSheet(null);
 
   if (!nextStep && !canChangeTo('handed_over')) {
@@ -40,38 +44,34 @@ export function ChefOrderActions({ order }: { order: Order }): ReactElement | nu
     <Row align="stretch" isWrapping>
       {canChangeTo('declined') && (
         <Button
-          {...SHARED_BUTTON_PROPS}
+          {...buttonProps}
           label={t('dashboard.actions.decline')}
           variant="secondary"
           onPress={() => setOpenSheet('decline')}
-          style={styles.button}
         />
       )}
       {isReadyTimeEditable(order.status) && (
         <Button
-          {...SHARED_BUTTON_PROPS}
+          {...buttonProps}
           label={t('dashboard.actions.readyTime')}
           variant="secondary"
           onPress={() => setOpenSheet('readyTime')}
-          style={styles.button}
         />
       )}
       {nextStep ? (
         <Button
-          {...SHARED_BUTTON_PROPS}
+          {...buttonProps}
           label={t(`dashboard.actions.${nextStep.action}`)}
           onPress={() =>
             changeOrder({ orderId: order.id, action: nextStep.action }).unwrap().then(waitForRefetch, showError)
           }
-          style={styles.button}
         />
       ) : (
         <Button
-          {...SHARED_BUTTON_PROPS}
+          {...buttonProps}
           label={t('dashboard.actions.handOver')}
           icon="camera-outline"
           onPress={() => navigation.navigate('Handoff', { orderId: order.id })}
-          style={styles.button}
         />
       )}
       <Sheet isOpen={openSheet === 'decline'} title={t('dashboard.decline.title')} onClose={closeSheet}>

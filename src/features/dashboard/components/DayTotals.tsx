@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { useServices } from '../../../services/ServicesContext';
 import { createStyles, RADIUS, SPACING } from '../../../theme';
 
 const MIN_HEIGHT_FOR_TILES = 640;
@@ -16,20 +17,21 @@ const NO_VALUE = '–';
 export function DayTotals({ dashboard }: { dashboard: Dashboard | undefined }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatShortMoney } = useFormatters();
   const { height, fontScale } = useWindowDimensions();
   const { orderCount, portionCount, amountsToCollect } = dashboard ?? {};
   const amounts = amountsToCollect?.map(({ amountMinor, currency }) => formatMoney(amountMinor, currency));
+  const noAmount = formatShortMoney(0, useServices().locale.getCurrency());
   const totals = [
     { value: orderCount, label: t('dashboard.totals.orders', { count: orderCount ?? 0 }) },
     { value: portionCount, label: t('dashboard.totals.portions', { count: portionCount ?? 0 }) },
-    { value: amounts && (amounts.join(' + ') || 0), label: t('dashboard.totals.toCollect') },
+    { value: amounts && (amounts.join(' + ') || noAmount), label: t('dashboard.totals.toCollect') },
   ].map(({ value = NO_VALUE, label }) => ({ value, label, summary: `${value} ${label}` }));
 
   if (height / fontScale < MIN_HEIGHT_FOR_TILES) {
     return (
       <Text variant="labelStrong" color="onGradient" maxFontSizeMultiplier={MAX_SUMMARY_FONT_SCALE}>
-        {totals.map(total => total.summary.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
+        {dashboard ? totals.map(total => total.summary.replaceAll(' ', NO_BREAK_SPACE)).join(' · ') : NO_BREAK_SPACE}
       </Text>
     );
   }

@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useErrorToast } from '../../../hooks/useErrorMessage';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useSlotAction } from '../hooks/useSlotAction';
 
@@ -14,11 +15,12 @@ export function RequestGroupHeader({ orders }: { orders: [Order, ...Order[]] }):
   const { formatWindow } = useFormatters();
   const showError = useErrorToast();
   const runSlotAction = useSlotAction(orders);
+  const isLargeText = useIsLargeText();
   const [slot] = orders;
 
   return (
     <Row isWrapping>
-      <Column style={styles.description}>
+      <Column style={[styles.description, isLargeText && styles.fullWidth]}>
         <Text variant="labelStrong">{formatWindow(slot, slot.timeZone)}</Text>
         <Text variant="detail" color="textMuted">
           {t('dashboard.requests.groupCount', { count: orders.length })} · {slot.pickupLabel}
@@ -37,4 +39,4 @@ export function RequestGroupHeader({ orders }: { orders: [Order, ...Order[]] }):
   );
 }
 
-const styles = StyleSheet.create({ description: { flexGrow: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({ description: { flexGrow: 1, flexBasis: 140 }, fullWidth: { flexBasis: '100%' } });

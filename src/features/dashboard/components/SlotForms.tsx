@@ -70,6 +70,7 @@ export function SlotMessageForm({ slot, onDone }: SlotFormProps): ReactElement {
         control={control}
         name="body"
         label={t('dashboard.slot.compose.label')}
+        placeholder={t('dashboard.slot.compose.placeholder')}
         hint={t('dashboard.slot.compose.hint')}
         multiline
       />

@@ -24,7 +24,7 @@ export function SlotHeader({ slot, date, isCompact }: SlotHeaderProps): ReactEle
 
   return (
     <Column gap="md">
-      <Row justify="space-between" isWrapping gap="xs">
+      <Row justify="space-between" isWrapping>
         <Text variant="heading" role="heading">
           {formatTitle(slot, slot.timeZone)}
         </Text>

@@ -9,6 +9,7 @@ import { Card } from '../../../components/Card';
 import { DishPhoto } from '../../../components/DishPhoto';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
+import { NameAndPrice } from '../../../components/NameAndPrice';
 import { RatingSummary } from '../../../components/RatingSummary';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { Tag } from '../../../components/Tag';
@@ -54,7 +55,7 @@ function ChefLine({ chef }: { chef: UserSummary }): ReactElement {
 export const DiscoverCard = memo(function DiscoverCard({ card }: { card: ListingCard }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatWindow } = useFormatters();
+  const { formatWindow } = useFormatters();
   const distance = useCardDistance(card);
   const photoHeight = usePhotoHeight();
   const [dietaryTag] = card.dietaryTags;
@@ -64,12 +65,7 @@ export const DiscoverCard = memo(function DiscoverCard({ card }: { card: Listing
       <Touchable onPress={() => navigation.navigate('Listing', { listingId: card.id })}>
         <DishPhoto name={card.name} photoUrl={card.photoUrl} size="card" height={photoHeight} />
         <Column gap="sm" style={styles.facts}>
-          <Row justify="space-between" align="flex-start" gap="md">
-            <Text variant="heading">{card.name}</Text>
-            <Text variant="heading" style={styles.price}>
-              {formatMoney(card.priceMinor, card.currency)}
-            </Text>
-          </Row>
+          <NameAndPrice listing={card} variant="heading" />
           <Row justify="space-between" isWrapping>
             <Tag tone="primary" icon="clock-outline" label={formatWindow(card.nextWindow, card.timeZone)} />
             <Row gap="xs">
@@ -114,7 +110,6 @@ export function DiscoverSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   photoTags: { position: 'absolute', top: SPACING.md, left: SPACING.md, right: SPACING.md },
   facts: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  price: { flexShrink: 0 },
   chefLine: { paddingHorizontal: SPACING.lg, paddingBottom: 2 },
   chefLink: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.sm, minHeight: MIN_TARGET_SIZE },
   rating: { flexGrow: 1 },

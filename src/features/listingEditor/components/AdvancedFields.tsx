@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
 import { Icon } from '../../../components/Icon';
-import { Column, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { FormTextField } from '../../../components/TextField';
@@ -33,7 +34,7 @@ function CutoffField({ control }: { control: ListingFormControl }): ReactElement
   return (
     <Column gap="xs">
       <Text variant="labelStrong">{t('listingEditor.advanced.cutoff')}</Text>
-      <Row isWrapping role="radiogroup" style={styles.chips}>
+      <ChipRow role="radiogroup">
         {options.map(minutes => (
           <Chip
             key={String(minutes)}
@@ -43,7 +44,7 @@ function CutoffField({ control }: { control: ListingFormControl }): ReactElement
             onPress={() => field.onChange(minutes)}
           />
         ))}
-      </Row>
+      </ChipRow>
     </Column>
   );
 }
@@ -94,5 +95,4 @@ export function AdvancedFields({ control }: { control: ListingFormControl }): Re
 
 const styles = StyleSheet.create({
   fields: { padding: SPACING.lg, paddingTop: SPACING.xs },
-  chips: { rowGap: SPACING.xs / 2 },
 });

@@ -9,6 +9,7 @@ import { Column, Row } from '../../../components/Layout';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useNow } from '../../../hooks/useNow';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { SPACING, type Tone } from '../../../theme';
@@ -50,11 +51,12 @@ export function OwnListingCard({ listing, onPress, onOptionsPress }: OwnListingC
   const [nextWindow] = listUpcomingWindows(listing.windows, useNow(CLOCK_INTERVAL_MS));
   const status = getListingStatus(listing, nextWindow !== undefined);
   const portionsTaken = nextWindow ? nextWindow.portions - nextWindow.remainingPortions : 0;
+  const isLargeText = useIsLargeText();
 
   return (
     <Card isPadded={false}>
       <Touchable onPress={onPress} style={styles.summary}>
-        <DishPhoto name={listing.name} photoUrl={listing.photoUrl} size="thumbnail" height={76} />
+        {!isLargeText && <DishPhoto name={listing.name} photoUrl={listing.photoUrl} size="thumbnail" height={76} />}
         <Column isFlexible gap="xs">
           <Column style={styles.title}>
             <Text variant="heading">{listing.name}</Text>

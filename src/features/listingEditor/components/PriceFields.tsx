@@ -6,11 +6,13 @@ import { FieldError } from '../../../components/FieldError';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { FormTextField } from '../../../components/TextField';
+import { useFormatters } from '../../../i18n/useFormatters';
 import type { ListingFormControl } from '../listingForm';
 
 /** The two fields share one line for their message, which needs the full width. */
 export function PriceFields({ control }: { control: ListingFormControl }): ReactElement {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
   const { errors } = useFormState({ control, name: ['priceMinor', 'currency'] });
   const errorMessage = (errors.currency ?? errors.priceMinor)?.message;
 
@@ -24,6 +26,7 @@ export function PriceFields({ control }: { control: ListingFormControl }): React
             label={t('listingEditor.fields.price')}
             error={undefined}
             isInvalid={errors.priceMinor !== undefined}
+            placeholder={formatNumber(0, 2)}
             inputMode="decimal"
             enterKeyHint="done"
           />

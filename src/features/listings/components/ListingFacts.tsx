@@ -7,12 +7,12 @@ import { Avatar } from '../../../components/Avatar';
 import { Badges } from '../../../components/Badges';
 import { DietaryDeclaration } from '../../../components/DietaryDeclaration';
 import { Column, Divider, Row } from '../../../components/Layout';
+import { NameAndPrice } from '../../../components/NameAndPrice';
 import { Notice } from '../../../components/Notice';
 import { RatingSummary } from '../../../components/RatingSummary';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useUserName } from '../../../hooks/useUserName';
-import { useFormatters } from '../../../i18n/useFormatters';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../theme';
 import { FollowButton } from '../../chefs/components/FollowButton';
@@ -61,18 +61,10 @@ function ChefRow({ listing: { chef, isChefFollowed } }: { listing: ListingView }
 }
 
 export function ListingFacts({ listing }: { listing: ListingView }): ReactElement {
-  const { formatMoney } = useFormatters();
   return (
     <Column gap="md">
       <Column gap="xs">
-        <Row justify="space-between" align="flex-start" isWrapping>
-          <Text variant="title" role="heading" style={styles.name}>
-            {listing.name}
-          </Text>
-          <Text variant="title" style={styles.price}>
-            {formatMoney(listing.priceMinor, listing.currency)}
-          </Text>
-        </Row>
+        <NameAndPrice listing={listing} variant="title" nameRole="heading" />
         {listing.description !== '' && <Text color="textMuted">{listing.description}</Text>}
       </Column>
       <AllergenWarning allergens={listing.allergens} />
@@ -84,8 +76,6 @@ export function ListingFacts({ listing }: { listing: ListingView }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  name: { flexGrow: 1, flexBasis: '60%' },
   chefName: { flexShrink: 1 },
-  price: { flexShrink: 0 },
   chefLink: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACING.md },
 });

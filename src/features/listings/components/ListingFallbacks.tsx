@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
+import { HeroSkeleton } from '../../../components/HeroSkeleton';
 import { Row } from '../../../components/Layout';
-import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { SkeletonBlock } from '../../../components/Skeleton';
 import { RADIUS } from '../../../theme';
+import { PHOTO_HEIGHT_RATIO } from './ListingLayout';
 
 export function ListingSkeleton(): ReactElement {
   return (
-    <Skeleton>
-      <SkeletonBlock height={200} radius={RADIUS.card} />
+    <HeroSkeleton heroHeightRatio={PHOTO_HEIGHT_RATIO}>
       <SkeletonBlock width="65%" height={24} />
       <SkeletonBlock height={14} />
       <SkeletonBlock width="80%" height={14} />
@@ -21,7 +22,7 @@ export function ListingSkeleton(): ReactElement {
         <SkeletonBlock width={136} height={80} radius={RADIUS.control} />
         <SkeletonBlock width={136} height={80} radius={RADIUS.control} />
       </Row>
-    </Skeleton>
+    </HeroSkeleton>
   );
 }
 

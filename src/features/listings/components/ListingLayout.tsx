@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { DishPhoto } from '../../../components/DishPhoto';
 import { Column, Row } from '../../../components/Layout';
 import { LightStatusBar } from '../../../components/LightStatusBar';
@@ -12,7 +11,7 @@ import { createStyles, RADIUS, SCREEN_MARGIN, SPACING } from '../../../theme';
 import { SafetyMenu } from '../../chefs/components/SafetyMenu';
 import type { ListingView } from '../hooks/useListing';
 
-const PHOTO_HEIGHT_RATIO = 0.3;
+export const PHOTO_HEIGHT_RATIO = 0.3;
 const TOP_BAR_HEIGHT = 60;
 const MAX_TITLE_FONT_SCALE = 1.5;
 
@@ -73,9 +72,6 @@ export function ListingLayout({ listing, children }: ListingLayoutProps): ReactE
           {children}
         </Column>
       </ScrollView>
-      <View style={styles.banner}>
-        <ConnectionBanner />
-      </View>
     </View>
   );
 }
@@ -93,8 +89,6 @@ const useStyles = createStyles(colors => ({
     boxShadow: `0 0 40px 28px ${colors.scrim}`,
   },
   solidStatusBar: { backgroundColor: colors.surface },
-  // Turns the banner's top margin into a gap above the order bar.
-  banner: { top: -SPACING.sm },
   topBar: { height: TOP_BAR_HEIGHT, paddingHorizontal: SPACING.md, pointerEvents: 'box-none' },
   solidTopBar: {
     borderBottomWidth: 1,

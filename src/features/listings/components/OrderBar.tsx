@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
+import { ConnectionBanner } from '../../../components/ConnectionBanner';
 import { Row } from '../../../components/Layout';
 import { ScreenFooter } from '../../../components/Screen';
 import { Stepper } from '../../../components/Stepper';
@@ -56,6 +57,7 @@ export function OrderBar({ listing, isLoaded, draft }: OrderBarProps): ReactElem
 
   return (
     <ScreenFooter>
+      <ConnectionBanner style={styles.banner} />
       {draft.error !== undefined && <OrderError error={draft.error} windowId={selectedWindow?.id} />}
       <Row align="stretch">
         {isOpen && (
@@ -88,6 +90,7 @@ export function OwnListingBar({ listingId }: { listingId: string }): ReactElemen
   const navigation = useNavigation();
   return (
     <ScreenFooter>
+      <ConnectionBanner style={styles.banner} />
       <Button
         variant="secondary"
         icon="pencil-outline"
@@ -99,4 +102,7 @@ export function OwnListingBar({ listingId }: { listingId: string }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ orderButton: { flex: 1, paddingHorizontal: SPACING.sm } });
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: 0, marginTop: 0 },
+  orderButton: { flex: 1, paddingHorizontal: SPACING.sm },
+});

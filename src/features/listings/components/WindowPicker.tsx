@@ -109,7 +109,10 @@ export function WindowPicker({ listing, draft }: { listing: ListingView; draft: 
         />
       )}
       {listing.maxQuantity ? (
-        <OrderingRule icon="bowl-outline" text={t('listings.windows.maxQuantity', { count: listing.maxQuantity })} />
+        <OrderingRule
+          icon="silverware-fork-knife"
+          text={t('listings.windows.maxQuantity', { count: listing.maxQuantity })}
+        />
       ) : null}
     </Section>
   );

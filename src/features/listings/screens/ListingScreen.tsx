@@ -20,11 +20,15 @@ export function ListingScreen({ route, navigation }: ScreenProps<'Listing'>): Re
   const { listing, isLoaded, cardWindowId, error, refetch } = useListing(listingId);
   const isUnavailable = toRequestError(error).code === 'not_found';
 
+  if (!listing && !error) {
+    return <ListingSkeleton />;
+  }
   if (!listing || isUnavailable) {
-    const pendingContent = error ? <ErrorState error={error} onRetry={refetch} /> : <ListingSkeleton />;
     return (
       <Screen header={<StackHeader title={t('listings.title')} />}>
-        <ScreenBody>{isUnavailable ? <UnavailableListing /> : pendingContent}</ScreenBody>
+        <ScreenBody>
+          {isUnavailable ? <UnavailableListing /> : <ErrorState error={error} onRetry={refetch} />}
+        </ScreenBody>
       </Screen>
     );
   }

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
-import { Column } from '../../../components/Layout';
+import { ChipRow } from '../../../components/ChipRow';
 import { OfflineNote } from '../../../components/OfflineNote';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
@@ -52,11 +52,11 @@ export function RejectionSheet({ chef, isOpen, onSubmit, onClose }: RejectionShe
         label={t('moderation.verifications.rejection.reason')}
         multiline
       />
-      <Column align="flex-start">
+      <ChipRow>
         {suggestions.map(reason => (
           <Chip key={reason} label={reason} onPress={() => form.setValue('reason', reason, { shouldValidate: true })} />
         ))}
-      </Column>
+      </ChipRow>
     </Sheet>
   );
 }

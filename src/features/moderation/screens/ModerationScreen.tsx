@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
   useListBadgeProposalsInfiniteQuery,
   useListOpenReportsInfiniteQuery,
   useListVerificationRequestsInfiniteQuery,
 } from '../../../api/moderation';
 import { Chip } from '../../../components/Chip';
-import { Row } from '../../../components/Layout';
 import type { PagedQuery } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { StackHeader } from '../../../components/ScreenHeader';
@@ -20,10 +19,10 @@ import { VerificationQueue } from '../components/VerificationQueue';
 const TAB_NAMES = ['reports', 'verifications', 'badges', 'decisions'] as const;
 type TabName = (typeof TAB_NAMES)[number];
 
-/** "Reports 2", or "Reports 20+" while more pages remain. */
+/** "Reports · 2", or "Reports · 20+" while more pages remain. */
 function appendCount(label: string, query: PagedQuery<unknown> | undefined): string {
   const itemCount = query?.currentData?.pages.flatMap(page => page.items).length;
-  return itemCount ? `${label} ${itemCount}${query.hasNextPage ? '+' : ''}` : label;
+  return itemCount ? `${label} · ${itemCount}${query.hasNextPage ? '+' : ''}` : label;
 }
 
 export function ModerationScreen(): ReactElement {
@@ -38,7 +37,13 @@ export function ModerationScreen(): ReactElement {
 
   return (
     <Screen header={<StackHeader title={t('moderation.title')} />}>
-      <Row role="radiogroup" isWrapping style={styles.tabs}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        showsHorizontalScrollIndicator={false}
+        style={styles.tabBar}
+        contentContainerStyle={styles.tabs}
+      >
         {TAB_NAMES.map(tab => (
           <Chip
             key={tab}
@@ -48,7 +53,7 @@ export function ModerationScreen(): ReactElement {
             onPress={() => setSelectedTab(tab)}
           />
         ))}
-      </Row>
+      </ScrollView>
       {selectedTab === 'reports' && <ReportQueue query={queues.reports} />}
       {selectedTab === 'verifications' && <VerificationQueue query={queues.verifications} />}
       {selectedTab === 'badges' && <BadgeManager proposals={queues.badges} />}
@@ -58,5 +63,6 @@ export function ModerationScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabs: { rowGap: 0, paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
+  tabBar: { flexGrow: 0, flexShrink: 0 },
+  tabs: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm },
 });

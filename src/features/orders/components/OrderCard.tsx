@@ -9,6 +9,7 @@ import { Column, Divider, Row } from '../../../components/Layout';
 import { OrderStatusTag } from '../../../components/OrderStatusTag';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useUserName } from '../../../hooks/useUserName';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { SPACING } from '../../../theme';
@@ -18,12 +19,15 @@ export const OrderCard = memo(function OrderCard({ order }: { order: Order }): R
   const navigation = useNavigation();
   const { formatMoney, formatWindow } = useFormatters();
   const chefName = useUserName()(order.chef);
+  const isLargeText = useIsLargeText();
 
   return (
     <Card>
       <Touchable onPress={() => navigation.navigate('Order', { orderId: order.id })} style={styles.link}>
         <Row gap="md">
-          <DishPhoto name={order.listingName} photoUrl={order.photoUrl} size="thumbnail" height={60} />
+          {!isLargeText && (
+            <DishPhoto name={order.listingName} photoUrl={order.photoUrl} size="thumbnail" height={60} />
+          )}
           <Column isFlexible gap="xs">
             <Text variant="heading">
               <Text variant="heading" color="primary">{`${order.quantity}× `}</Text>

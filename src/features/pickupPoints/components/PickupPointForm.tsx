@@ -160,7 +160,13 @@ export function PickupPointForm({ point }: { point?: PickupPoint }): ReactElemen
         {point && <RevokeButton point={point} onRevoked={handleRevoked} />}
       </FormBody>
       <ScreenFooter>
-        <Button label={t('pickupPoints.editor.save')} onPress={submit} requiresConnection />
+        {/* While a suggested pin waits, confirming it is the main action. */}
+        <Button
+          label={t('pickupPoints.editor.save')}
+          variant={picker.suggestion ? 'secondary' : 'primary'}
+          onPress={submit}
+          requiresConnection
+        />
       </ScreenFooter>
     </>
   );

@@ -12,6 +12,7 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import { createStyles, RADIUS, SPACING } from '../../../theme';
 
 const MAX_HEADER_FONT_SCALE = 1.4;
+const MAX_TITLE_LENGTH = 20;
 
 function Figure({ value, label }: { value: string; label: string }): ReactElement {
   const styles = useStyles();
@@ -40,10 +41,9 @@ export function ProfileHeader(): ReactElement {
         <Avatar user={user} size={60} />
         <Column isFlexible>
           <Text
-            variant="title"
+            variant={user.displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
             color="onGradient"
             role="heading"
-            numberOfLines={2}
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {user.displayName}

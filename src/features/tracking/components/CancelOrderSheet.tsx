@@ -1,12 +1,11 @@
 import { isCancellationReasonRequired, reasonSchema, type Order, type OrderRole } from '@porchplate/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useChangeOrderMutation } from '../../../api/orders';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
-import { Row } from '../../../components/Layout';
+import { ChipRow } from '../../../components/ChipRow';
 import { OfflineNote } from '../../../components/OfflineNote';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
@@ -65,7 +64,7 @@ export function CancelOrderSheet({ order, role, isOpen, onClose }: CancelOrderSh
       {isReasonRequired && (
         <>
           <FormTextField control={form.control} name="reason" label={t('tracking.cancel.reason')} multiline />
-          <Row isWrapping style={styles.suggestions}>
+          <ChipRow>
             {SUGGESTED_REASONS_BY_ROLE[role].map(key => {
               const reason = t(`tracking.cancel.suggestions.${key}`);
               return (
@@ -76,11 +75,9 @@ export function CancelOrderSheet({ order, role, isOpen, onClose }: CancelOrderSh
                 />
               );
             })}
-          </Row>
+          </ChipRow>
         </>
       )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ suggestions: { rowGap: 0 } });

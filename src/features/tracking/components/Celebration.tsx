@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut, useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { Gradient } from '../../../components/Gradient';
 import { Illustration } from '../../../components/Illustration';
+import { LightStatusBar } from '../../../components/LightStatusBar';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../services/ServicesContext';
 import { createStyles, RADIUS, SPACING } from '../../../theme';
@@ -32,10 +34,12 @@ export function Celebration({ illustration, title, onEnd }: CelebrationProps): R
 
   return (
     <Animated.View entering={FadeIn.duration(150)} exiting={FadeOut} style={styles.overlay}>
+      <Gradient />
+      <LightStatusBar />
       <Animated.View style={[styles.backdrop, scaleStyle]}>
         <Illustration name={illustration} size={112} />
       </Animated.View>
-      <Text variant="display" align="center" role="alert">
+      <Text variant="display" color="onGradient" align="center" role="alert">
         {title}
       </Text>
     </Animated.View>
@@ -49,7 +53,6 @@ const useStyles = createStyles(colors => ({
     justifyContent: 'center',
     gap: SPACING.xl,
     padding: SPACING.xl,
-    backgroundColor: colors.surface,
   },
-  backdrop: { padding: SPACING.xxl, borderRadius: RADIUS.pill, backgroundColor: colors.illustrationBackdrop },
+  backdrop: { padding: SPACING.xxl, borderRadius: RADIUS.pill, backgroundColor: colors.onGradient },
 }));

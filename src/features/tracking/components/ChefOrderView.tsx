@@ -29,7 +29,7 @@ export function ChefOrderView({ order }: { order: Order }): ReactElement {
       role="chef"
       headline={{ title, detail: isOpen ? `${order.quantity}× ${order.listingName}\n${detail}` : detail }}
       notices={<ChefNotices order={order} now={now} />}
-      actions={isOpen ? <ChefOrderActions order={order} /> : null}
+      actions={isOpen ? <ChefOrderActions order={order} size="large" /> : null}
     >
       {AWAITING_HANDOFF_STATUSES.includes(order.status) && (
         <>

@@ -29,7 +29,8 @@ export function OrderMap({ order, role, centre, trip, insets }: OrderMapProps): 
   const name = useUserName()(otherParty);
   const sharedPosition = useLiveShare(findShare(order, otherParty.id))?.position;
   const isExact = order.pickupLocation !== null;
-  const route = trip?.route?.geometry;
+  // A route ends on the road, and the pin can lie off it.
+  const route = trip?.route && [...trip.route.geometry, centre];
 
   const markers: MapMarker[] = [];
   if (isExact) {

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { HeroSkeleton } from '../../../components/HeroSkeleton';
 import { Column, Row } from '../../../components/Layout';
-import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { SkeletonBlock } from '../../../components/Skeleton';
 import { MIN_TARGET_SIZE, RADIUS } from '../../../theme';
 
 export function OrderSkeleton(): ReactElement {
-  const mapHeight = useWindowDimensions().height / 3;
   return (
-    <Skeleton>
-      <SkeletonBlock height={mapHeight} radius={RADIUS.card} />
+    <HeroSkeleton heroHeightRatio={0.38}>
       <Row gap="lg">
         <Column isFlexible gap="sm">
           <SkeletonBlock width="75%" height={26} />
@@ -22,6 +20,6 @@ export function OrderSkeleton(): ReactElement {
         <SkeletonBlock width="50%" height={16} />
       </Row>
       <SkeletonBlock height={60} radius={RADIUS.button} />
-    </Skeleton>
+    </HeroSkeleton>
   );
 }

@@ -2,6 +2,7 @@ import { OPEN_ORDER_STATUSES, type Order, type OrderRole } from '@porchplate/con
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Badges } from '../../../components/Badges';
 import { IconButton } from '../../../components/IconButton';
@@ -38,7 +39,9 @@ export function PartyRow({ order, role }: { order: Order; role: OrderRole }): Re
       <Avatar user={party} />
       <Column isFlexible>
         <Row isWrapping>
-          <Text variant="bodyStrong">{name}</Text>
+          <Text variant="bodyStrong" style={styles.name}>
+            {name}
+          </Text>
           {role === 'chef' ? <ArrivalTag order={order} /> : <Badges badges={party.badges} />}
         </Row>
         <Text variant="detail" color="textMuted">
@@ -57,3 +60,5 @@ export function PartyRow({ order, role }: { order: Order; role: OrderRole }): Re
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ name: { maxWidth: '100%' } });

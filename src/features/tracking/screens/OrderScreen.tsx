@@ -29,14 +29,18 @@ export function OrderScreen({ route, navigation }: ScreenProps<'Order'>): ReactE
 
   return (
     <>
-      {order ? (
+      {order && (
         <Fragment key={orderId}>
           <OrderView order={order} />
           <StatusFeedback status={order.status} />
         </Fragment>
-      ) : (
+      )}
+      {!order && !error && <OrderSkeleton />}
+      {!order && error && (
         <Screen header={<StackHeader title={t('tracking.screenTitle')} />}>
-          <ScreenBody>{error ? <ErrorState error={error} onRetry={refetch} /> : <OrderSkeleton />}</ScreenBody>
+          <ScreenBody>
+            <ErrorState error={error} onRetry={refetch} />
+          </ScreenBody>
         </Screen>
       )}
       {isJustCreated && (
