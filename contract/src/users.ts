@@ -30,6 +30,10 @@ export const notificationSettingsSchema = z.object({
 });
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
+/** The clock of the times in notifications: 12 or 24 hours. */
+const hourCycleSchema = z.enum(['h12', 'h23']);
+export type HourCycle = z.infer<typeof hourCycleSchema>;
+
 export const userSchema = userSummarySchema.extend({
   displayName: z.string(),
   email: z.string(),
@@ -39,6 +43,8 @@ export const userSchema = userSummarySchema.extend({
   bio: z.string(),
   paymentMethods: z.array(paymentMethodSchema),
   language: languageSchema,
+  /** Null selects the language's own. */
+  hourCycle: hourCycleSchema.nullable(),
   notificationSettings: notificationSettingsSchema,
   createdAt: timestampSchema,
 });
@@ -56,6 +62,7 @@ export type SaveProfileRequest = z.infer<typeof saveProfileRequestSchema>;
 
 export const updateSettingsRequestSchema = z.object({
   language: languageSchema.optional(),
+  hourCycle: hourCycleSchema.optional(),
   notificationSettings: notificationSettingsSchema.partial().optional(),
 });
 export type UpdateSettingsRequest = z.infer<typeof updateSettingsRequestSchema>;

@@ -24,7 +24,7 @@ function getMaxFontScale(element: HTMLElement): number {
 }
 
 function scaleTexts(fontScale: number): void {
-  const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)];
+  const elements = Array.from(document.querySelectorAll<HTMLElement>(TEXT_SELECTOR));
   elements.forEach(element => element.classList.remove('scaled-text'));
   const baseSizes = elements.map(element => {
     const { fontSize, lineHeight } = getComputedStyle(element);

@@ -1,5 +1,5 @@
-import type { Language } from '@porchplate/contract';
 import type { Logger } from 'pino';
+import type { UserLocale } from './i18n/format';
 import type { Clock } from './infrastructure/clock';
 import type { Database } from './infrastructure/database';
 import type { Mailer } from './infrastructure/mailer';
@@ -29,10 +29,9 @@ export interface AppContext {
   router: Router;
 }
 
-export interface Caller {
+export interface Caller extends UserLocale {
   userId: string;
   sessionId: string;
-  language: Language;
   hasProfile: boolean;
   isChef: boolean;
   isModerator: boolean;

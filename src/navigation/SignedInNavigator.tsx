@@ -19,7 +19,7 @@ import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { OrderScreen } from '../features/tracking/screens/OrderScreen';
 import { ShareBroadcaster } from '../features/shares/components/ShareBroadcaster';
 import { useNotificationToasts } from '../features/inbox/hooks/useNotificationToasts';
-import { useLanguageSync } from '../features/settings/hooks/useLanguageSync';
+import { useLocaleSync } from '../features/settings/hooks/useLocaleSync';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useOfflineAnnouncement } from '../hooks/useOfflineAnnouncement';
 import { Stack, STACK_OPTIONS } from './stack';
@@ -29,7 +29,7 @@ export function SignedInNavigator(): ReactElement {
   useLiveUpdates();
   useOfflineAnnouncement();
   useNotificationToasts();
-  useLanguageSync();
+  useLocaleSync();
 
   return (
     <>

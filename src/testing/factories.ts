@@ -37,6 +37,7 @@ export function buildUser(fields = {}): User {
     bio: '',
     paymentMethods: [],
     language: 'en',
+    hourCycle: 'h12',
     notificationSettings: { orders: true, arrivals: true, messages: true, followedChefs: true },
     createdAt: '2026-11-01T12:00:00Z',
     ...fields,

@@ -11,8 +11,8 @@ function InputWheel({ mode, value, timeZone, minimumDate, onChange }: DateTimeWh
   const parts = { date: formatDate(value), time: moment.tz(value, timeZone).format('HH:mm') };
 
   function handleChange(text: string): void {
-    const { date, time } = { ...parts, [mode]: text };
-    onChange(moment.tz(`${date} ${time}`, timeZone).toDate());
+    const changedParts = { ...parts, [mode]: text };
+    onChange(moment.tz(`${changedParts.date} ${changedParts.time}`, timeZone).toDate());
   }
 
   return (

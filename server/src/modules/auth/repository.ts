@@ -99,6 +99,7 @@ export function findSessionCaller(database: Database, tokenHash: Buffer, now: Da
       'accounts.id as userId',
       'sessions.id as sessionId',
       'accounts.language',
+      'accounts.hourCycle',
       'accounts.isModerator',
       eb('users.id', 'is not', null).$castTo<boolean>().as('hasProfile'),
       eb('users.isChef', 'is', true).$castTo<boolean>().as('isChef'),

@@ -1,4 +1,4 @@
-import type { Language } from '@porchplate/contract';
+import type { HourCycle, Language } from '@porchplate/contract';
 import type { Generated } from 'kysely';
 
 export interface AuthTables {
@@ -6,6 +6,7 @@ export interface AuthTables {
     id: Generated<string>;
     email: string;
     language: Generated<Language>;
+    hourCycle: HourCycle | null;
     isModerator: Generated<boolean>;
     suspendedAt: Date | null;
     createdAt: Date;

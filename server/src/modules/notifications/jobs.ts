@@ -24,7 +24,7 @@ async function deliverNotification(context: AppContext, notificationId: string):
   if (!row || !recipient?.notificationSettings[SETTING_BY_KIND[row.kind] ?? 'orders']) {
     return;
   }
-  const { title, body, target } = toNotification(row, recipient.language);
+  const { title, body, target } = toNotification(row, recipient);
   await context.pushSender.send(row.userId, row.kind, { notificationId, title, body, target, orderId: row.orderId });
 }
 

@@ -22,7 +22,7 @@ function getSubject(kind, { order, listing, pickupPoint }) {
 
 describe('notification text', () => {
   it.each([
-    { language: 'en', expectedBody: '1 × Lasagne for Tue, Mar 2, 1:00 – 3:00 AM. Can you make it?' },
+    { language: 'en', expectedBody: '1 × Lasagne for Tue, Mar 2, 1:00–3:00\u00A0AM. Can you make it?' },
     { language: 'es', expectedBody: '1 × Lasagne para el mar, 2 mar, 1:00–3:00. ¿Puedes prepararlo?' },
   ])("gives the time in the pickup point's zone in $language", async ({ language, expectedBody }) => {
     const windowFields = { startsAt: '2027-03-01T16:00:00Z', endsAt: '2027-03-01T18:00:00Z' };
@@ -31,6 +31,15 @@ describe('notification text', () => {
     await chef.patch('/me/settings', { language });
 
     expect((await getLatestNotification(chef)).body).toBe(expectedBody);
+  });
+
+  it("gives the time on the recipient's 24-hour clock", async () => {
+    const windowFields = { startsAt: '2027-03-02T08:00:00Z', endsAt: '2027-03-02T10:00:00Z' };
+    const { chef } = await createOrderInStatus('requested', { pointFields: TOKYO, windowFields });
+
+    await chef.patch('/me/settings', { hourCycle: 'h23' });
+
+    expect((await getLatestNotification(chef)).body).toContain('17:00–19:00');
   });
 
   it('keeps a name that looks like a template as text', async () => {

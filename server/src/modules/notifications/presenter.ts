@@ -1,11 +1,10 @@
 import {
   systemCancellationReasonSchema,
-  type Language,
   type Notification,
   type NotificationKind,
   type NotificationTarget,
 } from '@porchplate/contract';
-import { formatClockTime, formatList, formatTimeRange } from '../../i18n/format';
+import { formatClockTime, formatList, formatTimeRange, type UserLocale } from '../../i18n/format';
 import { getTranslator } from '../../i18n/translator';
 import type { NotificationRow } from './repository';
 
@@ -30,8 +29,8 @@ function listKeySuffixes(row: NotificationRow): string[] {
   return [roleSuffix, ''];
 }
 
-function getInterpolationValues(row: NotificationRow, language: Language): Record<string, string | number | null> {
-  const translate = getTranslator(language);
+function getInterpolationValues(row: NotificationRow, locale: UserLocale): Record<string, string | number | null> {
+  const translate = getTranslator(locale.language);
   const { startsAt, endsAt, readyAt, timeZone, addedAllergens } = row;
   const values = {
     name: row.counterpartName ?? translate('deletedUser'),
@@ -44,20 +43,20 @@ function getInterpolationValues(row: NotificationRow, language: Language): Recor
   }
   return {
     ...values,
-    pickupWindow: formatTimeRange(startsAt, endsAt, timeZone, language),
-    readyTime: formatClockTime(readyAt ?? startsAt, timeZone, language),
+    pickupWindow: formatTimeRange(startsAt, endsAt, timeZone, locale),
+    readyTime: formatClockTime(readyAt ?? startsAt, timeZone, locale),
     allergens: formatList(
       addedAllergens.map(allergen => translate(`allergens.${allergen}`)),
-      language,
+      locale.language,
     ),
   };
 }
 
-export function toNotification(row: NotificationRow, language: Language): Notification {
-  const replace = getInterpolationValues(row, language);
+export function toNotification(row: NotificationRow, locale: UserLocale): Notification {
+  const replace = getInterpolationValues(row, locale);
   const suffixes = listKeySuffixes(row);
   const renderPart = (part: 'title' | 'body'): string =>
-    getTranslator(language)(
+    getTranslator(locale.language)(
       suffixes.map(suffix => `notifications.${row.kind}.${part}${suffix}`),
       { replace },
     );

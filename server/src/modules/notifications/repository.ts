@@ -1,5 +1,6 @@
-import type { Allergen, Language, NotificationKind, NotificationSettings, OrderActor } from '@porchplate/contract';
+import type { Allergen, NotificationKind, NotificationSettings, OrderActor } from '@porchplate/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import type { UserLocale } from '../../i18n/format';
 import type { Database } from '../../infrastructure/database';
 import { listPageRows, type PageRequest } from '../../infrastructure/pagination';
 import type { Tables } from '../../infrastructure/tables';
@@ -28,9 +29,8 @@ export interface NotificationRow {
   cancellation: { actor: OrderActor; reason: string | null } | null;
 }
 
-interface Recipient {
+interface Recipient extends UserLocale {
   email: string;
-  language: Language;
   notificationSettings: NotificationSettings;
 }
 
@@ -109,7 +109,7 @@ export function findRecipient(database: Database, userId: string): Promise<Recip
   return database
     .selectFrom('accounts')
     .innerJoin('users', 'users.id', 'accounts.id')
-    .select(['email', 'language', 'notificationSettings'])
+    .select(['email', 'language', 'hourCycle', 'notificationSettings'])
     .where('accounts.id', '=', userId)
     .where('suspendedAt', 'is', null)
     .executeTakeFirst();

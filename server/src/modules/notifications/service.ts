@@ -29,12 +29,12 @@ export async function listNotifications(context: RequestContext, query: PageQuer
     rows,
     query.limit,
     row => [row.sequenceNumber],
-    row => toNotification(row, context.language),
+    row => toNotification(row, context),
   );
 }
 
 export async function getNotification(context: RequestContext, notificationId: string): Promise<Notification> {
-  return toNotification(await getOwnNotification(context, notificationId), context.language);
+  return toNotification(await getOwnNotification(context, notificationId), context);
 }
 
 export async function markNotificationRead(context: RequestContext, notificationId: string): Promise<void> {

@@ -1,5 +1,6 @@
-import type { Language, NotificationSettings, SaveProfileRequest } from '@porchplate/contract';
+import type { HourCycle, Language, NotificationSettings, SaveProfileRequest } from '@porchplate/contract';
 import { sql, type Selectable } from 'kysely';
+import type { UserLocale } from '../../i18n/format';
 import type { Database } from '../../infrastructure/database';
 import { selectHasVerifiedPoint } from './summary';
 import type { UserTables } from './tables';
@@ -8,6 +9,7 @@ export interface ProfileRow extends Selectable<UserTables['users']> {
   displayName: string;
   email: string;
   language: Language;
+  hourCycle: HourCycle | null;
   isModerator: boolean;
   hasVerifiedPoint: boolean;
 }
@@ -17,7 +19,13 @@ export function findProfile(database: Database, userId: string): Promise<Profile
     .selectFrom('users')
     .innerJoin('accounts', 'accounts.id', 'users.id')
     .selectAll('users')
-    .select(['email', 'language', 'isModerator', selectHasVerifiedPoint('users.id').as('hasVerifiedPoint')])
+    .select([
+      'email',
+      'language',
+      'hourCycle',
+      'isModerator',
+      selectHasVerifiedPoint('users.id').as('hasVerifiedPoint'),
+    ])
     .where('users.id', '=', userId)
     .$narrowType<{ displayName: string }>()
     .executeTakeFirst();
@@ -36,8 +44,8 @@ export async function upsertProfile(
     .execute();
 }
 
-export async function updateLanguage(database: Database, userId: string, language: Language): Promise<void> {
-  await database.updateTable('accounts').set({ language }).where('id', '=', userId).execute();
+export async function updateLocale(database: Database, userId: string, locale: Partial<UserLocale>): Promise<void> {
+  await database.updateTable('accounts').set(locale).where('id', '=', userId).execute();
 }
 
 export async function mergeNotificationSettings(

@@ -5,7 +5,7 @@ import type { Database } from '../../infrastructure/database';
 import { unpublishChefListings } from '../listings/repository';
 import { assertNoOpenOrders } from '../orders/openOrders';
 import { assertOwnPhoto } from '../photos/service';
-import { findProfile, mergeNotificationSettings, updateLanguage, upsertProfile, type ProfileRow } from './repository';
+import { findProfile, mergeNotificationSettings, updateLocale, upsertProfile, type ProfileRow } from './repository';
 import { toUserSummary } from './summary';
 
 function toUser(row: ProfileRow): User {
@@ -19,6 +19,7 @@ function toUser(row: ProfileRow): User {
     bio: row.bio,
     paymentMethods: row.paymentMethods,
     language: row.language,
+    hourCycle: row.hourCycle,
     notificationSettings: row.notificationSettings,
     createdAt: row.createdAt.toISOString(),
   };
@@ -59,8 +60,9 @@ export async function saveProfile(context: RequestContext, profile: SaveProfileR
 }
 
 export async function updateSettings(context: RequestContext, settings: UpdateSettingsRequest): Promise<User> {
-  if (settings.language) {
-    await updateLanguage(context.database, context.userId, settings.language);
+  const { language, hourCycle } = settings;
+  if (language || hourCycle) {
+    await updateLocale(context.database, context.userId, { language, hourCycle });
   }
   if (settings.notificationSettings) {
     await mergeNotificationSettings(context.database, context.userId, settings.notificationSettings);

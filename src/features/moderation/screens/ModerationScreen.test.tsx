@@ -35,7 +35,7 @@ describe('ModerationScreen', () => {
   it('counts the waiting cases of another tab', async () => {
     await renderTab(/Log/, { reports: [buildReportDetail()] });
 
-    expect(await screen.findByRole('radio', { name: 'Reports 1' })).toBeOnTheScreen();
+    expect(await screen.findByRole('radio', { name: 'Reports · 1' })).toBeOnTheScreen();
   });
 
   it('opens a report', async () => {
