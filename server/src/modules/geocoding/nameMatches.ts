@@ -1,7 +1,7 @@
 import type { Coordinates } from '@porchplate/contract';
 import type { Database } from '../../infrastructure/database';
 import { readHouseNumber } from './houseNumber';
-import { listPhrases, type Phrase, type QueryToken } from './queryParser';
+import type { Phrase, QueryToken } from './queryParser';
 import { findNames, type NameProbe, type RankedNameRow } from './repository';
 import type { GazetteerSource, NameRow } from './tables';
 
@@ -48,19 +48,17 @@ function createMatch(phrase: Phrase, entry: RankedNameRow): NameMatch {
   return { entry, startIndex, endIndex, score: entry.prominence - prefixPenalty - correctionPenalty };
 }
 
-/** The entries that any phrase of the query names, best first. */
+/** The entries that any of the phrases names. */
 export async function findNameMatches(
   database: Database,
   tokens: QueryToken[],
+  phrases: Phrase[],
   origin: Coordinates | undefined,
 ): Promise<NameMatch[]> {
-  const phrases = listPhrases(tokens);
   const probes = phrases.map(phrase => createProbe(tokens, phrase));
   const entries = await findNames(database, probes, origin);
-  return entries
-    .flatMap(entry => {
-      const phrase = phrases[entry.probeIndex];
-      return phrase && (!phrase.isCorrected || isCredibleCorrection(phrase, entry)) ? createMatch(phrase, entry) : [];
-    })
-    .sort((first, second) => second.score - first.score);
+  return entries.flatMap(entry => {
+    const phrase = phrases[entry.probeIndex];
+    return phrase && (!phrase.isCorrected || isCredibleCorrection(phrase, entry)) ? createMatch(phrase, entry) : [];
+  });
 }

@@ -43,6 +43,10 @@ function formatOrdinal(number: number): string {
   return `${number}${(!isTeen && ['th', 'st', 'nd', 'rd'][number % 10]) || 'th'}`;
 }
 
+function createLiteralToken(text: string): QueryToken {
+  return { text, spellings: [text], corrections: { region: [], world: [] } };
+}
+
 function createToken(word: string): QueryToken {
   const text = foldWord(word);
   const spellings = [text, transliterateWord(word)].flatMap(spelling => [
@@ -54,7 +58,7 @@ function createToken(word: string): QueryToken {
   const ordinal = formatOrdinal(parseInt(text, 10));
   const ordinals =
     /^\d{1,3}[stndrh]?$/.test(text) && [...text].every(letter => ordinal.includes(letter)) ? [ordinal] : [];
-  return { text, spellings: [...new Set([...spellings, ...ordinals])], corrections: { region: [], world: [] } };
+  return { ...createLiteralToken(text), spellings: [...new Set([...spellings, ...ordinals])] };
 }
 
 export function tokenizeQuery(query: string): QueryToken[] {
@@ -129,6 +133,15 @@ function listPhrasesFrom(tokens: QueryToken[], startIndex: number, source: Gazet
   return phrases;
 }
 
+function listTownPhrasesFrom(tokens: QueryToken[], startIndex: number): Phrase[] {
+  if (!hasOnlyPostcodeBefore(tokens, startIndex)) {
+    return [];
+  }
+  // Most addresses start with a number and few towns do, so "100 Mile House" is found only as typed.
+  const isLiteral = isHouseNumberToken(tokens, startIndex);
+  return listPhrasesFrom(isLiteral ? tokens.map(({ text }) => createLiteralToken(text)) : tokens, startIndex, 'world');
+}
+
 /** Every way to read a part of the query as a name, shortest first. */
 export function listPhrases(tokens: QueryToken[]): Phrase[] {
   return tokens
@@ -136,7 +149,7 @@ export function listPhrases(tokens: QueryToken[]): Phrase[] {
     .slice(0, MAX_START_COUNT)
     .flatMap(startIndex => [
       ...listPhrasesFrom(tokens, startIndex, 'region'),
-      ...(hasOnlyPostcodeBefore(tokens, startIndex) ? listPhrasesFrom(tokens, startIndex, 'world') : []),
+      ...listTownPhrasesFrom(tokens, startIndex),
     ])
     .sort((first, second) => first.endIndex - first.startIndex - (second.endIndex - second.startIndex))
     .slice(0, MAX_PHRASE_COUNT);

@@ -3,8 +3,8 @@ import type { Database } from '../../infrastructure/database';
 import { findIntersectionCandidates, listAddressCandidates, listEntryCandidates, type Candidate } from './candidates';
 import { addCorrections } from './corrections';
 import { getCountryName } from './countries';
-import { findNameMatches } from './nameMatches';
-import { isHouseNumberToken, tokenizeQuery, type QueryToken } from './queryParser';
+import { findNameMatches, type NameMatch } from './nameMatches';
+import { isHouseNumberToken, listPhrases, tokenizeQuery, type QueryToken } from './queryParser';
 
 const MAX_RESULT_COUNT = 8;
 /** A candidate this far below the best one is noise beside it. */
@@ -13,8 +13,7 @@ const MAX_SCORE_GAP = 4;
 const DUPLICATE_AREA_METERS = 5_000;
 const DUPLICATE_POINT_METERS = 300;
 
-async function findCandidates(database: Database, tokens: QueryToken[], query: GeocodeQuery): Promise<Candidate[]> {
-  const matches = await findNameMatches(database, tokens, query.origin);
+async function findCandidates(database: Database, tokens: QueryToken[], matches: NameMatch[]): Promise<Candidate[]> {
   return [
     ...listAddressCandidates(tokens, matches),
     ...listEntryCandidates(tokens, matches),
@@ -56,9 +55,13 @@ export async function searchGazetteer(
   language: Language,
 ): Promise<GeocodeResult[]> {
   const tokens = tokenizeQuery(query.q);
-  let candidates = await findCandidates(database, tokens, query);
+  const matches = await findNameMatches(database, tokens, listPhrases(tokens), query.origin);
+  let candidates = await findCandidates(database, tokens, matches);
   if (candidates.every(candidate => isDoubtful(candidate, tokens))) {
-    candidates = await findCandidates(database, await addCorrections(database, tokens), query);
+    const correctedTokens = await addCorrections(database, tokens);
+    const phrases = listPhrases(correctedTokens).filter(phrase => phrase.isCorrected);
+    const correctedMatches = await findNameMatches(database, correctedTokens, phrases, query.origin);
+    candidates = await findCandidates(database, correctedTokens, [...matches, ...correctedMatches]);
   }
   return selectBestCandidates(candidates).map(candidate => toResult(candidate, language));
 }

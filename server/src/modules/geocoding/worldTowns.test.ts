@@ -18,6 +18,7 @@ describe('with no region imported', () => {
     ['chicgao', 'Chicago', 'Illinois, United States'],
     ['Paris, Texas', 'Paris', 'Texas, United States'],
     ['valencia españa', 'Valencia', 'Spain'],
+    ['100 mile house', '100 Mile House', 'British Columbia, Canada'],
     ['10115 Berlin', 'Berlin', 'Germany'],
   ])('"%s" gives %s, %s', async (query, label, areaLabel) => {
     const [first] = await resolveQuery(query);
