@@ -1,5 +1,5 @@
 import { advanceOrder } from '../../dev/seed/orderSteps';
-import { createOrderInStatus } from '../support/arrange';
+import { createOrderInStatus, getHandoffPhoto } from '../support/arrange';
 import { captureState } from '../support/captureState';
 import { expect, getText, test } from '../support/fixtures';
 import { openChefOrder, openCustomerOrder } from '../support/openOrder';
@@ -35,7 +35,7 @@ test('the main flow', async ({ server, openApp }) => {
 
   let currentOrder = order;
   for (const [status, expectedText] of Object.entries(expectedTextByStatus)) {
-    currentOrder = await advanceOrder({ chef, customer }, currentOrder, status);
+    currentOrder = await advanceOrder({ chef, customer }, currentOrder, status, await getHandoffPhoto());
     await captureBothViews(status, expectedText);
   }
 });

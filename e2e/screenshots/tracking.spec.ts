@@ -1,5 +1,5 @@
 import { advanceOrder } from '../../dev/seed/orderSteps';
-import { createOrderInStatus, getPositionSouthOfPin, getTimeAfterStart } from '../support/arrange';
+import { createOrderInStatus, getPositionSouthOfPin, getTimeAfterStart, getHandoffPhoto } from '../support/arrange';
 import { captureState, failRequests, stallRequests } from '../support/captureState';
 import { expect, getButton, getText, openTab, test, updateDevice } from '../support/fixtures';
 import { openChefOrder, openCustomerOrder, startSharing, toggleOrderSheet } from '../support/openOrder';
@@ -72,7 +72,7 @@ test('customer from request to completion', async ({ server, openApp, advanceMin
   await expect(getText(page, "You're checked in")).toBeVisible();
   await captureState(page, 'order-checked-in');
 
-  await advanceOrder(parties, readyOrder, 'handed_over');
+  await advanceOrder(parties, readyOrder, 'handed_over', await getHandoffPhoto());
   await expect(getButton(page, 'Confirm collected')).toBeVisible();
   await expect(page.getByTestId('toast')).toBeHidden();
   await captureState(page, 'order-handed-over');

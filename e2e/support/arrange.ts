@@ -1,5 +1,6 @@
 import { advanceOrder, createOrder } from '../../dev/seed/orderSteps';
-import { renderCover } from '../../dev/seed/seedPhotos';
+import { uploadPhoto } from '../../dev/seed/seedClient';
+import { readSeedPhoto, renderCover } from '../../dev/seed/seedPhotos';
 import { START_TIME } from './testServer';
 
 const METERS_PER_LATITUDE_DEGREE = 111_195;
@@ -31,9 +32,20 @@ export async function createPickupPoint(chef, fields = {}) {
   return data;
 }
 
+/** Undefined without SEED_PHOTO_DIRECTORY. */
+function readDishPhoto() {
+  return readSeedPhoto(process.env.SEED_PHOTO_DIRECTORY, 'lasagne');
+}
+
+export async function getHandoffPhoto() {
+  return (await readDishPhoto()) ?? renderCover('pasta');
+}
+
 export async function createListing(chef, pickupPoint, fields = {}) {
+  const photo = await readDishPhoto();
   const { data } = await chef.api.post('/listings', {
     pickupPointId: pickupPoint.id,
+    photoId: photo && (await uploadPhoto(chef, 'listing', photo)),
     name: 'Lasagne',
     description: 'Slow ragù and fresh pasta.',
     priceMinor: 1250,
@@ -65,11 +77,13 @@ export async function createOrderInStatus(
   const published = await createPublishedListing(server, listingOptions);
   const customer = await server.createUser(customerFields);
   const order = await createOrder(customer, published.listing, orderFields);
-  return { ...published, customer, order: await advanceOrder({ chef: published.chef, customer }, order, status) };
+  const parties = { chef: published.chef, customer };
+  return { ...published, customer, order: await advanceOrder(parties, order, status, await getHandoffPhoto()) };
 }
 
-/** Clicks a control that opens the camera or the library, and answers with a generated photo. */
+/** Clicks a control that opens the camera or the library, and answers with a photo of a dish. */
 export async function choosePhoto(control) {
+  const buffer = await getHandoffPhoto();
   const [fileChooser] = await Promise.all([control.page().waitForEvent('filechooser'), control.click()]);
-  await fileChooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await renderCover('pasta') });
+  await fileChooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }

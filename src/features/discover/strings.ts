@@ -29,7 +29,6 @@ export const en = {
   cachedCards: { title: "We couldn't refresh these dishes", message: 'Portions and prices may have changed.' },
   empty: {
     title: 'No dishes near you yet.',
-    searchTitle: 'No matches near you',
     withAlternatives: 'There is something cooking a little further away or later on.',
     withWiderDistance: 'There is something cooking a little further away.',
     withLaterTime: 'There is something cooking later on.',
@@ -106,7 +105,6 @@ export const es: typeof en = {
   },
   empty: {
     title: 'Aún no hay platos cerca de ti.',
-    searchTitle: 'Sin resultados cerca de ti',
     withAlternatives: 'Hay algo al fuego un poco más lejos o más tarde.',
     withWiderDistance: 'Hay algo al fuego un poco más lejos.',
     withLaterTime: 'Hay algo al fuego para más tarde.',

@@ -48,7 +48,7 @@ export function NoResults({ filters }: { filters: DiscoverFilters }): ReactEleme
   return (
     <EmptyState
       illustration={filters.q ? 'search' : 'plate'}
-      title={t(filters.q ? 'discover.empty.searchTitle' : 'discover.empty.title')}
+      title={t('discover.empty.title')}
       message={getMessage()}
       action={widerDistanceAction || laterTimeAction || defaultAction}
     >
