@@ -35,8 +35,9 @@ function isSingleEdit(typedWord: string, word: string): boolean {
 function listCorrections({ text }: QueryToken, similarWords: SimilarWords): QueryToken['corrections'] {
   const typedWords = [...new Set([text, expandCompoundWord(text)])];
   const isCorrection = (word: string): boolean => typedWords.some(typedWord => isSingleEdit(typedWord, word));
+  // Dozens of words are one edit from a letter or an abbreviation, which is rarely a typo of any but a street type.
   const selectCorrections = (words: string[]): string[] =>
-    text.length > 1 ? words.filter(isCorrection).slice(0, MAX_CORRECTIONS_PER_SOURCE) : [];
+    text.length > 1 && !EXPANSIONS.has(text) ? words.filter(isCorrection).slice(0, MAX_CORRECTIONS_PER_SOURCE) : [];
   const streetTypes = STREET_TYPE_ABBREVIATIONS.filter(({ abbreviation }) => isCorrection(abbreviation));
   return {
     region: [
@@ -57,7 +58,7 @@ export async function addCorrections(database: Database, tokens: QueryToken[]): 
   const isRegionWord = ({ spellings }: QueryToken): boolean =>
     spellings.some(word => similarWords.region.includes(word));
   // An unknown word is the typo. Only without one can the typo have produced another real word.
-  const hasUnknownWord = tokens.some(token => /^\D{4,}$/.test(token.text) && !isRegionWord(token));
+  const hasUnknownWord = tokens.some(token => /^\D{3,}$/.test(token.text) && !isRegionWord(token));
 
   return tokens.map((token, index) => {
     const isCorrectable = index < MAX_CORRECTED_TOKEN_COUNT && wordTokens.includes(token);

@@ -51,6 +51,7 @@ describe('an address', () => {
     ['Muehlenstr. 107', '107 Mühlenstraße'],
     ['Mühlen Straße 107', '107 Mühlenstraße'],
     ['Mühlnstr 107', '107 Mühlenstraße'],
+    ['St Ane Ln 107', '107 Saint Anne Lane'],
     ['107 penasco ln', '107 Peñasco Lane'],
     ['107 St. Anne Ln', '107 Saint Anne Lane'],
     ['233 eighth ave', '233 8th Avenue'],
