@@ -1,6 +1,6 @@
 import { createListing, createPublishedListing } from './support/arrange';
 import { getOrderButton, waitUntilCached } from './support/browsing';
-import { expect, getButton, getText, test, updateDevice } from './support/fixtures';
+import { expect, getButton, getText, openTab, test, updateDevice } from './support/fixtures';
 
 test('Acceptance check 10: offline, Discover shows cached cards and ordering is disabled under a banner', async ({
   server,
@@ -42,4 +42,20 @@ test('excluding peanuts hides the dishes that contain them and the undeclared on
   await getButton(page, 'Show dishes').click();
 
   await expect(getText(page, /^(Lasagne|Satay|Stew)$/)).toHaveText(['Lasagne']);
+});
+
+test('a second tap on the Discover tab scrolls back to the first dish', async ({ server, openApp }) => {
+  const { chef, pickupPoint } = await createPublishedListing(server);
+  for (const name of ['Risotto', 'Tiramisu', 'Focaccia']) {
+    await createListing(chef, pickupPoint, { name });
+  }
+  const page = await openApp(await server.createUser());
+  const prices = getText(page, '$12.50');
+  await expect(prices).toHaveCount(4);
+  await prices.last().scrollIntoViewIfNeeded();
+  await expect(prices.first()).not.toBeInViewport();
+
+  await openTab(page, 'Discover');
+
+  await expect(prices.first()).toBeInViewport();
 });

@@ -51,5 +51,6 @@ test("a chef's points and dishes in Spanish", async ({ server, openApp }) => {
   await captureState(page, 'spanish-dish-invalid');
 
   await getButton(page, /10 raciones/).click();
+  await expect(page.getByTestId('toast')).toBeHidden();
   await captureState(page, 'spanish-dish-window');
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createStyles, RADIUS, SPACING } from '../theme';
 import type { IllustrationName } from '../theme/illustrations';
 import { Button } from './Button';
@@ -9,7 +10,7 @@ import { Text } from './Text';
 
 const REGULAR_LAYOUT = { backdropSize: 168, gap: 'lg', paddingVertical: SPACING.xl } as const;
 /** Keeps the action in view on a short screen, and with large text. */
-const COMPACT_LAYOUT = { backdropSize: 80, gap: 'md', paddingVertical: SPACING.sm } as const;
+const COMPACT_LAYOUT = { backdropSize: 72, gap: 'md', paddingVertical: SPACING.xs } as const;
 const REGULAR_LAYOUT_MIN_HEIGHT = 700;
 
 interface EmptyStateProps {
@@ -23,14 +24,17 @@ interface EmptyStateProps {
 
 export function EmptyState({ illustration, title, message, action, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { height, fontScale } = useWindowDimensions();
   const { backdropSize, gap, paddingVertical } =
     height / fontScale < REGULAR_LAYOUT_MIN_HEIGHT ? COMPACT_LAYOUT : REGULAR_LAYOUT;
   return (
     <Column align="center" justify="center" gap={gap} style={[styles.container, { paddingVertical }]}>
-      <View style={[styles.backdrop, { width: backdropSize, height: backdropSize }]}>
-        <Illustration name={illustration} size={backdropSize * 0.62} />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.backdrop, { width: backdropSize, height: backdropSize }]}>
+          <Illustration name={illustration} size={backdropSize * 0.62} />
+        </View>
+      )}
       <Column gap="sm" style={styles.texts}>
         <Text variant="title" align="center" role="heading">
           {title}
@@ -54,5 +58,5 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.illustrationBackdrop,
   },
   texts: { maxWidth: 320 },
-  action: { minWidth: 168, marginTop: SPACING.xs },
+  action: { minWidth: 168 },
 }));

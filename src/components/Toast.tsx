@@ -10,6 +10,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const DISPLAY_DURATION_MS = 5000;
+const MAX_TOAST_FONT_SCALE = 1.5;
 
 interface Toast {
   kind: 'success' | 'error' | 'notification';
@@ -66,11 +67,15 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
             <Icon name={ICON_BY_KIND[toast.kind]} size={22} color="onInverseSurface" />
             <Column isFlexible>
               {toast.title && (
-                <Text variant="labelStrong" color="onInverseSurface">
+                <Text variant="labelStrong" color="onInverseSurface" maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}>
                   {toast.title}
                 </Text>
               )}
-              <Text variant={toast.title ? 'detail' : 'label'} color="onInverseSurface">
+              <Text
+                variant={toast.title ? 'detail' : 'label'}
+                color="onInverseSurface"
+                maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
+              >
                 {toast.message}
               </Text>
             </Column>

@@ -40,6 +40,7 @@ function LibreMarker({
       aria-label={marker.accessibilityLabel}
       data-testid={`marker-${marker.kind}`}
       onClick={() => onPress?.(marker.id)}
+      style={{ display: 'flex' }}
     >
       <MarkerView marker={marker} />
     </div>,

@@ -1,6 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { preferencesChanged } from '../../../store/preferencesSlice';
 import { buildPage, buildUserSummary } from '../../../testing/factories';
 import { mockServer } from '../../../testing/mockServer';
+import { pressButton } from '../../../testing/pressButton';
 import { renderScreen } from '../../../testing/renderScreen';
 import { FollowedChefsScreen } from './FollowedChefsScreen';
 
@@ -17,6 +19,15 @@ describe('FollowedChefsScreen', () => {
     renderScreen(FollowedChefsScreen);
 
     expect(await screen.findByText('No chefs followed yet')).toBeOnTheScreen();
+  });
+
+  it('leaves chef mode to find a dish', async () => {
+    serveFollowedChefs([]);
+    const { store } = renderScreen(FollowedChefsScreen, { actions: [preferencesChanged({ mode: 'chef' })] });
+
+    await pressButton('Find a dish');
+
+    expect(store.getState().preferences.mode).toBe('customer');
   });
 
   it("counts a chef's current dishes", async () => {

@@ -9,6 +9,7 @@ interface DashboardEmptyStateProps {
   dashboard: Dashboard;
   isSearching: boolean;
   hasItems: boolean;
+  onClearSearch(): void;
 }
 
 /** What stands in for a day's pickup slots when it has none, or when a search matches nothing. */
@@ -16,6 +17,7 @@ export function DashboardEmptyState({
   dashboard,
   isSearching,
   hasItems,
+  onClearSearch,
 }: DashboardEmptyStateProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,6 +28,7 @@ export function DashboardEmptyState({
         illustration="search"
         title={t('dashboard.search.emptyTitle')}
         message={t('dashboard.search.emptyMessage')}
+        action={{ label: t('common.clearSearch'), onPress: onClearSearch }}
       />
     );
   }

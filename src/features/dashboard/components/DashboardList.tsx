@@ -24,6 +24,7 @@ interface DashboardListProps {
   /** Shown under the header while dashboard is undefined. */
   fallback: ReactElement;
   onRefresh(): unknown;
+  onClearSearch(): void;
 }
 
 export function DashboardList({
@@ -32,6 +33,7 @@ export function DashboardList({
   header,
   fallback,
   onRefresh,
+  onClearSearch,
 }: DashboardListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -90,7 +92,12 @@ export function DashboardList({
       ListHeaderComponent={header}
       ListFooterComponent={
         dashboard ? (
-          <DashboardEmptyState dashboard={dashboard} isSearching={searchText !== ''} hasItems={items.length > 0} />
+          <DashboardEmptyState
+            dashboard={dashboard}
+            isSearching={searchText !== ''}
+            hasItems={items.length > 0}
+            onClearSearch={onClearSearch}
+          />
         ) : (
           fallback
         )

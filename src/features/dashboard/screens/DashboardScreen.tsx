@@ -64,6 +64,7 @@ export function DashboardScreen(): ReactElement {
         header={listHeader}
         fallback={error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <DashboardSkeleton />}
         onRefresh={refetch}
+        onClearSearch={() => setSearchText('')}
       />
     </Screen>
   );

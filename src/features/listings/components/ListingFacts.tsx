@@ -12,6 +12,7 @@ import { Notice } from '../../../components/Notice';
 import { RatingSummary } from '../../../components/RatingSummary';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useUserName } from '../../../hooks/useUserName';
 import { useAppSelector } from '../../../store/hooks';
 import { SPACING } from '../../../theme';
@@ -39,9 +40,10 @@ function ChefRow({ listing: { chef, isChefFollowed } }: { listing: ListingView }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = useUserName()(chef);
+  const isLargeText = useIsLargeText();
   return (
     <Column gap="sm">
-      <Row isWrapping>
+      <Row isWrapping={isLargeText}>
         <Touchable
           accessibilityHint={t('listings.viewChef', { name })}
           onPress={() => navigation.navigate('ChefProfile', { chefId: chef.id })}
