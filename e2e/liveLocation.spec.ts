@@ -9,7 +9,7 @@ async function createActiveShare(server, openApp) {
   const customerPage = await openApp(customer, { device: { position: getPositionSouthOfPin(1000) } });
   await openCustomerOrder(customerPage);
   await startSharing(customerPage, '15 min');
-  await expect(getText(chefPage, /^\d+ min away$/)).toBeVisible();
+  await expect(getText(chefPage, /^\d+\smin away$/)).toBeVisible();
   return { chef, customer, order, chefPage, customerPage };
 }
 
